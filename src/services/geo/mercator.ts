@@ -1,0 +1,40 @@
+import type { Coordinate } from '@/models/geo';
+
+/** A position as a fraction of the zoom 0 tile: x grows from 0 to 1 eastward, y southward. */
+export interface WorldPoint {
+  x: number;
+  y: number;
+}
+
+/** A rectangle in WorldPoint units. */
+export interface WorldBounds {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+/** The width of a tile on screen at its own zoom, in points. */
+export const TILE_SIZE_POINTS = 256;
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Applies the Web Mercator projection (EPSG:3857). */
+export function projectCoordinate({ lat, lon }: Coordinate): WorldPoint {
+  return {
+    x: 0.5 + lon / 360,
+    y: 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI),
+  };
+}
+
+export function unprojectPoint({ x, y }: WorldPoint): Coordinate {
+  return {
+    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+    lon: (x - 0.5) * 360,
+  };
+}
+
+/** Returns the number of screen points per WorldPoint unit. `zoom` may be fractional. */
+export function getWorldSize(zoom: number): number {
+  return TILE_SIZE_POINTS * 2 ** zoom;
+}
