@@ -6,5 +6,14 @@ export interface AddressResult extends Coordinate {
 }
 
 export interface AddressSearch {
-  search(query: string): Promise<AddressResult[]>;
+  /**
+   * Finds addresses in the Paris region, best match first. Rejects with a `NetworkError` when the
+   * service cannot be reached, and with any other error when it fails. `signal` cancels the request.
+   */
+  search(query: string, signal?: AbortSignal): Promise<AddressResult[]>;
+}
+
+/** The request got no HTTP response. */
+export class NetworkError extends Error {
+  override name = 'NetworkError';
 }
