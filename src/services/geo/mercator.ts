@@ -36,5 +36,6 @@ export function unprojectPoint({ x, y }: WorldPoint): Coordinate {
 
 /** Returns the number of screen points per WorldPoint unit. `zoom` may be fractional. */
 export function getWorldSize(zoom: number): number {
+  'worklet';
   return TILE_SIZE_POINTS * 2 ** zoom;
 }
