@@ -18,7 +18,8 @@ export interface FeedTrip {
   id: string;
   lineId: string;
   directionId: string;
-  shapeId: string;
+  /** The shapes that the trip follows, end to end. Empty when the feed gives none. */
+  shapeIds: string[];
   /** At least two, in travel order. */
   calls: FeedCall[];
 }
@@ -139,7 +140,7 @@ export async function readTripsByDate(
         id: row.trip_id,
         lineId: row.route_id,
         directionId: row.direction_id,
-        shapeId: row.shape_id,
+        shapeIds: row.shape_id === '' ? [] : [row.shape_id],
         calls: callsByTripId.get(row.trip_id)!,
       }))
       .filter((trip) => trip.calls.length >= 2);

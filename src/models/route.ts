@@ -24,6 +24,12 @@ export interface RideLeg {
   terminusNames: string[];
   /** Mean interval between the trains that make this ride. */
   headwayMinutes: number;
+  /** True when trains are so rare that the rider should check the timetable. */
+  isInfrequent: boolean;
+  /** The usual values of `stops`, ascending. Several when express and local trains both call. */
+  stopCounts: number[];
+  /** On a loop, the terminus signed at the boarding station. The rider stays on board there. */
+  loopTerminusName: string | null;
   /** True when some trains leaving in this direction do not call at the exit station. */
   hasNonStoppingTrains: boolean;
 }

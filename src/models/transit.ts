@@ -1,7 +1,9 @@
 import type { Coordinate } from './geo';
 
 /** `train` is Transilien. `shuttle` is CDGVAL, Orlyval, the funicular and the cable car. */
-export type TransitMode = 'metro' | 'rer' | 'train' | 'tram' | 'shuttle';
+export const TRANSIT_MODES = ['metro', 'rer', 'train', 'tram', 'shuttle'] as const;
+
+export type TransitMode = (typeof TRANSIT_MODES)[number];
 
 export interface Station extends Coordinate {
   /** GTFS parent station id. */
@@ -18,6 +20,8 @@ export interface Station extends Coordinate {
   lineIds: string[];
   /** True inside the 20 arrondissements. */
   isCityCenter: boolean;
+  /** False for the funicular's stops, which are never offered as a place's nearest station. */
+  isAccessStation: boolean;
   /** Departures on a weekday, all lines together. Ranks search results and map labels. */
   dailyDepartureCount: number;
   diagramX: number;
@@ -28,6 +32,11 @@ export interface Station extends Coordinate {
 export interface ServicePattern {
   stationIds: string[];
   trainsPerHour: number;
+  /** Mean time of each call, counted from the first departure. */
+  arrivalSeconds: number[];
+  departureSeconds: number[];
+  /** On a loop, the index of the signed terminus through which riders stay on board. */
+  loopTerminusIndex: number | null;
 }
 
 export interface Line {
@@ -50,6 +59,8 @@ export interface Edge {
   toStationId: string;
   lineId: string;
   minutes: number;
+  /** The stations that an express runs through without calling, in travel order. */
+  passedStationIds: string[];
 }
 
 /** The walk between two platforms. `toStationId` differs from `stationId` for linked stations. */
@@ -67,4 +78,9 @@ export interface Track {
   fromStationId: string;
   toStationId: string;
   coordinates: Coordinate[];
+}
+
+export interface NetworkMetadata {
+  /** The weekday whose timetable was compiled, as YYYY-MM-DD. */
+  serviceDate: string;
 }

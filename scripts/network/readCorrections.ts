@@ -1,0 +1,61 @@
+/** Reads content/network/: the lines to compile, and what the feed gets wrong about them. */
+import path from 'node:path';
+import { z } from 'zod';
+
+import { TRANSIT_MODES } from '@/models/transit';
+
+import { readJsonFile } from '../common/readJsonFile';
+
+const textField = z
+  .string()
+  .overwrite((text) => cleanName(text))
+  .min(1);
+
+const lineSchema = z.strictObject({
+  id: textField,
+  shortName: textField,
+  mode: z.enum(TRANSIT_MODES),
+  /** The station where the feed splits a trip although riders stay on board. */
+  loopTerminusId: textField.optional(),
+  /** False when a stop of this line alone must never be a place's nearest station. */
+  hasAccessStations: z.boolean().default(true),
+});
+
+const stationNameSchema = z.strictObject({
+  id: textField,
+  name: textField,
+  aliases: z.array(textField).default([]),
+});
+
+const localitySchema = z.strictObject({ id: textField, locality: textField });
+
+export type LineDefinition = z.output<typeof lineSchema>;
+
+export interface Corrections {
+  /** In display order. */
+  lines: LineDefinition[];
+  stationNames: z.output<typeof stationNameSchema>[];
+  /** For the stations outside every boundary file. */
+  stationLocalities: z.output<typeof localitySchema>[];
+}
+
+/** Gives every name the same apostrophe, spacing and Unicode form. */
+export function cleanName(name: string): string {
+  return name.normalize('NFC').replace(/’/g, "'").replace(/\s+/g, ' ').trim();
+}
+
+function readRows<Row extends { id: string }>(filePath: string, schema: z.ZodType<Row>): Row[] {
+  const rows = readJsonFile(filePath, z.array(schema));
+  const ids = rows.map((row) => row.id);
+  const duplicateId = ids.find((id, index) => ids.indexOf(id) !== index);
+  if (duplicateId !== undefined) throw new Error(`${filePath}: duplicate id "${duplicateId}"`);
+  return rows;
+}
+
+export function readCorrections(directory: string): Corrections {
+  return {
+    lines: readRows(path.join(directory, 'lines.json'), lineSchema),
+    stationNames: readRows(path.join(directory, 'stationNames.json'), stationNameSchema),
+    stationLocalities: readRows(path.join(directory, 'stationLocalities.json'), localitySchema),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Station } from '@/models/transit';
+
+import type { CompiledNetwork } from './compileNetwork';
+import type { Corrections } from './readCorrections';
+
+type StationPair = [fromStationId: string, toStationId: string];
+
+function findReachableIds(startId: string, pairs: StationPair[]): Set<string> {
+  const reachedIds = new Set([startId]);
+  // Iterating a Set also visits the ids added meanwhile.
+  for (const stationId of reachedIds) {
+    for (const [fromId, toId] of pairs) if (fromId === stationId) reachedIds.add(toId);
+  }
+  return reachedIds;
+}
+
+/** Returns the stations that daytime trains and links do not join to the busiest one, both ways. */
+function listDisconnectedStations({ stations, lines, transfers }: CompiledNetwork): Station[] {
+  const ridePairs = lines
+    .flatMap((line) => line.patterns)
+    .flatMap(({ stationIds }) =>
+      stationIds.slice(1).map((toId, index): StationPair => [stationIds[index], toId]),
+    );
+  const linkPairs = transfers.map((link): StationPair => [link.stationId, link.toStationId]);
+  const pairs = [...ridePairs, ...linkPairs];
+  const reversedPairs = pairs.map(([fromId, toId]): StationPair => [toId, fromId]);
+  const hub = stations.reduce((busiest, station) =>
+    station.dailyDepartureCount > busiest.dailyDepartureCount ? station : busiest,
+  );
+  const idsFromHub = findReachableIds(hub.id, pairs);
+  const idsToHub = findReachableIds(hub.id, reversedPairs);
+  return stations.filter(({ id }) => !idsFromHub.has(id) || !idsToHub.has(id));
+}
+
+/** Throws unless every correction applies and every station reaches every other. */
+export function validateNetwork(network: CompiledNetwork, corrections: Corrections): void {
+  const { stations, lines, metadata } = network;
+  for (const table of ['stationNames', 'stationLocalities'] as const) {
+    const row = corrections[table].find(({ id }) => !stations.some((station) => station.id === id));
+    if (row) throw new Error(`${table}.json: no train calls at station "${row.id}"`);
+  }
+
+  const idleLine = lines.find((line) => line.patterns.length === 0);
+  if (idleLine) {
+    throw new Error(`line ${idleLine.shortName} has no daytime trip on ${metadata.serviceDate}`);
+  }
+
+  const names = listDisconnectedStations(network).map((station) => station.name);
+  if (names.length > 0) {
+    throw new Error(`stations disconnected on ${metadata.serviceDate}: ${names.join(', ')}`);
+  }
+}

@@ -1,0 +1,18 @@
+import type { Station, Transfer } from '@/models/transit';
+import { createLazyGetter } from '@/utils/createLazyGetter';
+
+import { getStation } from './stations';
+
+export const listTransfers = createLazyGetter(
+  () => require('@assets/data/transfers.json') as Transfer[],
+);
+
+const listLinks = createLazyGetter(() =>
+  listTransfers().filter((transfer) => transfer.stationId !== transfer.toStationId),
+);
+
+/** Returns the other stations that a published link reaches, by a corridor or by the street. */
+export function listLinkedStations(stationId: string): Station[] {
+  const links = listLinks().filter((link) => link.stationId === stationId);
+  return Array.from(new Set(links.map((link) => link.toStationId)), getStation);
+}
