@@ -1,0 +1,83 @@
+import { memo, useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import { MarkerView } from '@/components/map/MarkerView';
+import { MIN_ZOOM } from '@/constants/mapStyle';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useTileArchive } from '@/hooks/useTileArchive';
+import { useDownloadedTileRequests } from '@/hooks/useTileRequests';
+import type { Coordinate } from '@/models/geo';
+import type { MapMarker, MapPolyline, StreetMapProps } from '@/models/map';
+import { projectCoordinate, unprojectPoint, type WorldPoint } from '@/services/geo/mercator';
+import type { ViewportPolyline } from '@/services/tiles/polylineCells';
+import { projectCamera, unprojectCamera } from '@/services/tiles/streetCamera';
+import type { Viewport } from '@/services/tiles/viewportCamera';
+import { TileViewport, type TileViewportHandle } from './TileViewport';
+import { ViewportMarker } from './ViewportMarker';
+import { ViewportPolylines } from './ViewportPolylines';
+
+const pointsByCoordinates = new WeakMap<Coordinate[], WorldPoint[]>();
+
+function projectPolyline({ coordinates, color, width, isDotted }: MapPolyline): ViewportPolyline {
+  const points = pointsByCoordinates.get(coordinates) ?? coordinates.map(projectCoordinate);
+  pointsByCoordinates.set(coordinates, points);
+  return { points, color, width, isDotted };
+}
+
+const SceneMarker = memo(function SceneMarker({ marker }: { marker: MapMarker }): ReactElement {
+  return (
+    <ViewportMarker
+      point={projectCoordinate(marker.coordinate)}
+      frame={marker.frame}
+      zIndex={marker.zIndex}
+    >
+      <MarkerView marker={marker} />
+    </ViewportMarker>
+  );
+});
+
+/** The street map without a native map SDK. */
+export function TiledStreetMap({
+  ref,
+  initialCamera,
+  scene,
+  maxZoom,
+  onCameraSettle,
+  onZoomLimit,
+  onPress,
+}: StreetMapProps): ReactElement {
+  const { mapColors } = useTheme();
+  const { manifest } = useTileArchive('street');
+  const polylines = useMemo(() => scene.polylines.map(projectPolyline), [scene.polylines]);
+
+  const viewportRef = useRef<TileViewportHandle>(null);
+  useImperativeHandle(ref, () => ({
+    animateCamera: (camera) => viewportRef.current?.animateCamera(projectCamera(camera)),
+  }));
+
+  const [settledViewport, setSettledViewport] = useState<Viewport | null>(null);
+  useDownloadedTileRequests(settledViewport);
+
+  function handleSettle(viewport: Viewport): void {
+    setSettledViewport(viewport);
+    onCameraSettle(unprojectCamera(viewport.camera));
+  }
+
+  return (
+    <TileViewport
+      ref={viewportRef}
+      tileSet="street"
+      initialCamera={projectCamera(initialCamera)}
+      minZoom={MIN_ZOOM}
+      maxZoom={maxZoom}
+      bounds={manifest.bounds}
+      backgroundColor={mapColors.land}
+      onSettle={handleSettle}
+      onPress={(point) => onPress(unprojectPoint(point))}
+      onZoomLimit={onZoomLimit}
+    >
+      <ViewportPolylines polylines={polylines} />
+      {scene.markers.map((marker) => (
+        <SceneMarker key={marker.key} marker={marker} />
+      ))}
+    </TileViewport>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { MAX_ONLINE_ZOOM } from '@/constants/mapStyle';
+import type { TileSet } from '@/services/tiles/TileServices';
+import type { Viewport } from '@/services/tiles/viewportCamera';
+import { listRequiredTileKeys, listVisibleTiles } from '@/services/tiles/visibleTiles';
+import { useConnectivityStore, useTileStore } from './useStores';
+import { useTileArchive } from './useTileArchive';
+
+/** Keeps the bundled tiles of `viewport` on disk. */
+export function useBundledTileRequests(tileSet: TileSet, viewport: Viewport): void {
+  const { name, manifest } = useTileArchive(tileSet);
+  const requestBundledTiles = useTileStore((state) => state.requestBundledTiles);
+
+  useEffect(() => {
+    const keys = listRequiredTileKeys(viewport, manifest);
+    void requestBundledTiles(name, keys);
+    // In the background, the system may have purged files or the user may have freed some space.
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') void requestBundledTiles(name, keys);
+    });
+    return () => subscription.remove();
+  }, [name, manifest, viewport, requestBundledTiles]);
+}
+
+/** Downloads the street tiles of a camera at rest above the bundled zooms. */
+export function useDownloadedTileRequests(settledViewport: Viewport | null): void {
+  const { manifest } = useTileArchive('street');
+  const isOnline = useConnectivityStore((state) => state.isOnline);
+  const requestDownloadedTiles = useTileStore((state) => state.requestDownloadedTiles);
+
+  useEffect(() => {
+    if (settledViewport === null) return;
+    const level = Math.min(Math.round(settledViewport.camera.zoom), MAX_ONLINE_ZOOM);
+    const needsDownloads = isOnline && level > manifest.maxZoom;
+    void requestDownloadedTiles(needsDownloads ? listVisibleTiles(settledViewport, level) : []);
+  }, [settledViewport, isOnline, manifest, requestDownloadedTiles]);
+}

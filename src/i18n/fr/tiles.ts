@@ -1,0 +1,39 @@
+import type { tiles as englishTiles } from '../en/tiles';
+import type { Translation } from '../Translation';
+
+export const tiles: Translation<typeof englishTiles> = {
+  zoomIn: 'Zoom avant',
+  zoomOut: 'Zoom arrière',
+  extracting: { street: 'Préparation de la carte', diagram: 'Préparation du plan du métro' },
+  disk_full: {
+    title: 'Espace insuffisant pour la carte',
+    message:
+      'Libérez environ {{megabytes, number}} Mo sur votre téléphone. La recherche et les itinéraires restent disponibles.',
+  },
+  failed: {
+    title: 'La carte n’a pas pu être préparée',
+    message: 'Elle peut être incomplète. La recherche et les itinéraires restent disponibles.',
+  },
+  settings: {
+    title: 'Carte hors ligne',
+    bundled: 'Carte intégrée',
+    zoomRange: 'Zoom {{minZoom, number}} à {{maxZoom, number}}',
+    status: {
+      idle: 'Disponible hors ligne',
+      extracting: 'Préparation… {{percent, number}} %',
+      disk_full: 'Incomplète : espace insuffisant',
+      failed: 'Incomplète : réessayez depuis la carte',
+    },
+    cache: 'Taille du cache',
+    cacheLimit: 'Jusqu’à {{megabytes, number}} Mo',
+    cacheSize: '{{megabytes, number}} Mo',
+    clear: 'Vider le cache',
+    footer:
+      'Les vues plus rapprochées se téléchargent à l’affichage. Quand le cache est plein, les zones consultées le moins récemment sont supprimées.',
+    confirmTitle: 'Vider le cache de la carte ?',
+    confirmMessage:
+      'Vous libérez {{megabytes, number}} Mo. La carte intégrée et vos favoris sont conservés.',
+    cleared: 'Cache de la carte vidé',
+    clearFailed: 'Impossible de vider le cache. Réessayez.',
+  },
+};
