@@ -1,0 +1,126 @@
+/** What is searchable about each kind of place. Generators, so that indexing reads them lazily. */
+import type { Language } from '@/models/language';
+import type { Place, RecentSearch, SavedPlace } from '@/models/place';
+import type { PointOfInterest } from '@/models/poi';
+import type { Station, TransitMode } from '@/models/transit';
+import { toAddressPlace } from '@/services/places/addressPlace';
+import { toPoiPlace } from '@/services/pois/pois';
+import { getLine } from '@/services/transit/lines';
+import { findStation, toStationPlace } from '@/services/transit/stations';
+
+import stationAliases from '../../../content/search/stationAliases.json';
+
+import { STATION_QUALIFIERS } from './parseQuery';
+import type { SearchEntry } from './searchIndex';
+
+export type ResultGroupKind = 'favorite' | 'recent' | 'station' | 'poi';
+
+export interface SearchablePlace {
+  groupKind: ResultGroupKind;
+  placeKind: SavedPlace['kind'];
+  /** True for a station that "City Center only" hides. */
+  isOuterStation: boolean;
+  getPlace(language: Language): Place;
+}
+
+export type PlaceEntries = Generator<SearchEntry<SearchablePlace>>;
+
+const NAME_PRIORITIES = { favorite: 3, station: 2, poi: 1, alias: 0.5 };
+
+const QUALIFIERS_BY_MODE: Record<TransitMode, string> = {
+  metro: 'metro subway',
+  rer: 'rer',
+  train: 'transilien',
+  tram: 'tram tramway',
+  shuttle: 'shuttle navette',
+};
+
+/** A station with this many departures a day, or a sight of this rank, has popularity 0.5. */
+const MEDIUM_DEPARTURE_COUNT = 700;
+const MEDIUM_POI_RANK = 100;
+
+function toNames(texts: string[], priority: number): SearchEntry<unknown>['names'] {
+  return [...new Set(texts)].map((text) => ({ text, priority }));
+}
+
+export function* generateStationEntries(stations: readonly Station[]): PlaceEntries {
+  const aliasesById = new Map(stationAliases.map(({ id, aliases }) => [id, aliases]));
+  for (const station of stations) {
+    const aliases = [...station.aliases, ...(aliasesById.get(station.id) ?? [])];
+    const departureCount = station.dailyDepartureCount;
+    yield {
+      value: {
+        groupKind: 'station',
+        placeKind: 'station',
+        isOuterStation: !station.isCityCenter,
+        getPlace: () => toStationPlace(station),
+      },
+      names: [
+        ...toNames([station.name], NAME_PRIORITIES.station),
+        ...toNames(aliases, NAME_PRIORITIES.alias),
+      ],
+      context: [
+        station.locality,
+        STATION_QUALIFIERS,
+        ...station.modes.map((mode) => QUALIFIERS_BY_MODE[mode]),
+        ...station.lineIds.map((lineId) => getLine(lineId).shortName),
+      ].join(' '),
+      popularity: departureCount / (departureCount + MEDIUM_DEPARTURE_COUNT),
+    };
+  }
+}
+
+export function* generatePoiEntries(pois: readonly PointOfInterest[]): PlaceEntries {
+  for (const poi of pois) {
+    yield {
+      value: {
+        groupKind: 'poi',
+        placeKind: 'poi',
+        isOuterStation: false,
+        getPlace: (language) => toPoiPlace(poi, language),
+      },
+      names: [
+        ...toNames([poi.name, poi.fr.name], NAME_PRIORITIES.poi),
+        ...toNames(poi.aliases, NAME_PRIORITIES.alias),
+      ],
+      context: `${poi.locality} ${poi.category}`,
+      popularity: MEDIUM_POI_RANK / (MEDIUM_POI_RANK + poi.rank),
+    };
+  }
+}
+
+export function* generateFavoriteEntries(favorites: readonly SavedPlace[]): PlaceEntries {
+  for (const favorite of favorites) {
+    const station = favorite.kind === 'station' ? findStation(favorite.refId ?? '') : undefined;
+    yield {
+      value: {
+        groupKind: 'favorite',
+        placeKind: favorite.kind,
+        isOuterStation: station?.isCityCenter === false,
+        getPlace: () => favorite,
+      },
+      names: [
+        ...toNames([favorite.label], NAME_PRIORITIES.favorite),
+        ...toNames(favorite.addressText ? [favorite.addressText] : [], NAME_PRIORITIES.alias),
+      ],
+      context: '',
+      popularity: 1,
+    };
+  }
+}
+
+export function* generateRecentEntries(recentSearches: readonly RecentSearch[]): PlaceEntries {
+  for (const [index, recentSearch] of recentSearches.entries()) {
+    yield {
+      value: {
+        groupKind: 'recent',
+        placeKind: 'address',
+        isOuterStation: false,
+        getPlace: () => toAddressPlace(recentSearch.addressText, recentSearch),
+      },
+      names: toNames([recentSearch.addressText], NAME_PRIORITIES.alias),
+      context: '',
+      popularity: 1 - index / recentSearches.length,
+    };
+  }
+}

@@ -1,0 +1,99 @@
+/** The ranking rules. The unit of score is the range of `popularity`, 0-1. */
+import type { MatchesByName, TokenMatch } from './matchToken';
+import type { Query, QueryWord, WordRole } from './parseQuery';
+import type { IndexedName } from './searchIndex';
+
+export interface SearchMatch<Value> {
+  value: Value;
+  score: number;
+  /** Typos, or the equivalent of an ignored keyword. */
+  errorCount: number;
+  /** True when the name itself has every word of the query. */
+  hasEveryWord: boolean;
+}
+
+/** The query spells out every keyword of the name. The name's priority is added too. */
+const COMPLETE_NAME_BONUS = 2;
+/** The query also has the same stop words and word order. */
+const IDENTICAL_NAME_BONUS = 1.5;
+const FIRST_WORD_BONUS = 0.2;
+
+const PREFIX_COST = 0.3;
+const TYPO_COST = 3;
+const WORD_ORDER_COST = 0.5;
+const CONTEXT_WORD_COST = 1;
+const IGNORED_WORD_COSTS: Record<WordRole, number> = { filler: 1.2, qualifier: 6, keyword: 8 };
+const IGNORED_KEYWORD_ERROR_COUNT = 2;
+
+function getMatchCost({ cost, isWholeWord, typoCount }: TokenMatch): number {
+  return cost + (isWholeWord ? 0 : PREFIX_COST) + typoCount * TYPO_COST;
+}
+
+/** The cheapest of `matches` on words outside `usedMask`; the earliest word on a tie. */
+function selectMatch(matches: TokenMatch[], usedMask: number): TokenMatch | undefined {
+  let best: TokenMatch | undefined;
+  for (const match of matches) {
+    if (match.wordMask & usedMask) continue;
+    if (!best || (getMatchCost(match) - getMatchCost(best) || match.wordMask - best.wordMask) < 0) {
+      best = match;
+    }
+  }
+  return best;
+}
+
+function isContextWord(word: QueryWord, name: IndexedName<unknown>): boolean {
+  return name.contextTokens.some(
+    (token) => token.canonical === word.canonical || token.text.startsWith(word.text),
+  );
+}
+
+/**
+ * Assigns each query word to different words of `name`. `matchesByWord[i]` holds the matches of
+ * `query.words[i]`. Returns null when a keyword has no match, unless it is the only extra word
+ * beside a complete name ("hotel bastille") and is not a house number.
+ */
+export function scoreName<Value>(
+  name: IndexedName<Value>,
+  query: Query,
+  matchesByWord: MatchesByName<Value>[],
+): SearchMatch<Value> | null {
+  let score = name.entry.popularity;
+  let usedMask = 0;
+  let wholeWordMask = 0;
+  let typoCount = 0;
+  let hasEveryWord = true;
+  let hasIgnoredKeyword = false;
+
+  for (let index = 0; index < query.words.length; index++) {
+    const matches = matchesByWord[index].get(name);
+    const match = matches && selectMatch(matches, usedMask);
+    if (match) {
+      score -= getMatchCost(match) + (match.wordMask < usedMask ? WORD_ORDER_COST : 0);
+      usedMask |= match.wordMask;
+      if (match.isWholeWord) wholeWordMask |= match.wordMask;
+      typoCount += match.typoCount;
+      continue;
+    }
+    hasEveryWord = false;
+    const word = query.words[index];
+    if (isContextWord(word, name)) {
+      score -= CONTEXT_WORD_COST;
+      continue;
+    }
+    if (word.role === 'keyword') {
+      if (hasIgnoredKeyword || /^\d/.test(word.text)) return null;
+      hasIgnoredKeyword = true;
+    }
+    score -= IGNORED_WORD_COSTS[word.role];
+  }
+
+  const isComplete = (name.keywordMask & ~wholeWordMask) === 0;
+  if (hasIgnoredKeyword && (!isComplete || typoCount > 0)) return null;
+
+  if (isComplete) score += COMPLETE_NAME_BONUS + name.priority;
+  if (query.joinedText === name.joinedText) score += IDENTICAL_NAME_BONUS;
+  // `x & -x` is the lowest set bit.
+  if (usedMask & name.keywordMask & -name.keywordMask) score += FIRST_WORD_BONUS;
+  const errorCount = hasIgnoredKeyword ? IGNORED_KEYWORD_ERROR_COUNT : typoCount;
+  return { value: name.entry.value, score, errorCount, hasEveryWord };
+}

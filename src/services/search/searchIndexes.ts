@@ -1,0 +1,75 @@
+import { runToCompletion } from '@/utils/runInSlices';
+
+import { matchToken } from './matchToken';
+import { parseQuery, tokenizeQuery } from './parseQuery';
+import { scoreName, type SearchMatch } from './scoreName';
+import type { IndexedName, SearchIndex } from './searchIndex';
+import type { Token } from './tokenizeText';
+
+function matchTokens<Value>(
+  indexes: SearchIndex<Value>[],
+  tokens: Token[],
+  allowsTypos: boolean,
+): SearchMatch<Value>[] {
+  const query = parseQuery(tokens);
+  const matches: SearchMatch<Value>[] = [];
+  for (const index of indexes) {
+    const candidates = new Set<IndexedName<Value>>();
+    const matchesByWord = query.words.map((word, wordIndex) => {
+      const isKeyword = word.role === 'keyword';
+      const matchesByName = matchToken(index, word, {
+        allowsPrefix: isKeyword || wordIndex === tokens.length - 1,
+        allowsTypos: isKeyword && allowsTypos,
+      });
+      if (isKeyword) matchesByName.forEach((_, name) => candidates.add(name));
+      return matchesByName;
+    });
+    candidates.forEach((name) => {
+      const match = scoreName(name, query, matchesByWord);
+      if (match) matches.push(match);
+    });
+  }
+  return matches;
+}
+
+/** Each way to join two adjacent tokens, for a word typed in two parts: "mont parnasse". */
+function listJoinedVariants(tokens: Token[]): Token[][] {
+  return tokens.slice(1).map((token, index) => {
+    const text = tokens[index].text + token.text;
+    return [...tokens.slice(0, index), { text, canonical: text }, ...tokens.slice(index + 2)];
+  });
+}
+
+function findBestMatch<Value>(matches: SearchMatch<Value>[]): SearchMatch<Value> | undefined {
+  return matches.reduce((best, match) => (match.score > best.score ? match : best), matches[0]);
+}
+
+/**
+ * Returns the best match of each matching entry, unsorted. Typos and split words are tried only
+ * when the text as typed leaves a word unmatched, and no match has more errors than the best one.
+ * Completes any index that is still being built.
+ */
+export function searchIndexes<Value>(
+  indexes: SearchIndex<Value>[],
+  text: string,
+): SearchMatch<Value>[] {
+  for (const index of indexes) runToCompletion(index.buildTask);
+  const tokens = tokenizeQuery(text);
+
+  let matches = matchTokens(indexes, tokens, false);
+  if (!findBestMatch(matches)?.hasEveryWord) {
+    matches = matchTokens(indexes, tokens, true).concat(
+      ...listJoinedVariants(tokens).map((variant) => matchTokens(indexes, variant, false)),
+    );
+  }
+
+  const maxErrorCount = findBestMatch(matches)?.errorCount ?? 0;
+  const matchByValue = new Map<Value, SearchMatch<Value>>();
+  for (const match of matches) {
+    const bestScore = matchByValue.get(match.value)?.score ?? -Infinity;
+    if (match.errorCount <= maxErrorCount && match.score > bestScore) {
+      matchByValue.set(match.value, match);
+    }
+  }
+  return [...matchByValue.values()];
+}
