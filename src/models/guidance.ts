@@ -16,10 +16,9 @@ export type BoardingPosition = 'front' | 'middle' | 'rear';
 
 /** A way between the street and a station. Some are one-way. */
 export interface Entrance extends Coordinate {
-  id: string;
   /** The number on the exit signs. Several entrances of a station can share one. */
   number: number | null;
-  /** The street or landmark on the exit signs. */
+  /** The street or landmark on the exit signs. Empty when the feed has none. */
   name: string;
 }
 

@@ -1,0 +1,32 @@
+import type { Entrance } from '@/models/guidance';
+
+import { roundToDecimals } from '../common/numbers';
+import type { FeedStop } from '../gtfs/readStops';
+import { cleanName } from '../network/readCorrections';
+import type { GuidanceContent } from './readContent';
+
+type NameRules = GuidanceContent['entranceNames'];
+
+/** About one meter. */
+const COORDINATE_DECIMALS = 5;
+
+/** Spells out abbreviations, which visitors and screen readers do not know. */
+function formatEntranceName(feedName: string, { placeholders, abbreviations }: NameRules): string {
+  if (placeholders.includes(feedName)) return '';
+  return feedName
+    .replace(/\p{L}+\.?/gu, (word) => {
+      const isInitial = /^\p{Lu}\.$/u.test(word);
+      return isInitial ? word : (abbreviations[word.toLowerCase()] ?? word);
+    })
+    .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+}
+
+export function toEntrance(stop: FeedStop, nameRules: NameRules): Entrance {
+  return {
+    // The feed writes an absent number as an empty code or as 0.
+    number: Number(stop.code) || null,
+    name: formatEntranceName(cleanName(stop.name), nameRules),
+    lat: roundToDecimals(stop.lat, COORDINATE_DECIMALS),
+    lon: roundToDecimals(stop.lon, COORDINATE_DECIMALS),
+  };
+}
