@@ -1,0 +1,72 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/AppContext';
+import type { Place } from '@/models/place';
+import {
+  canReadPosition,
+  locateUser,
+  toOriginPlace,
+  type LocationFix,
+  type LocationProblem,
+} from '@/services/location/locateUser';
+
+import { useIsAppInForeground } from './useIsAppInForeground';
+
+export interface LocationRequest {
+  isLocating: boolean;
+  /** What `LocationProblemDialog` has to explain. */
+  problem: LocationProblem | null;
+  requestLocation: () => void;
+  /** Clears `problem`, and discards the result of a pending request. */
+  cancelRequest: () => void;
+  /** Continues with a fix that is outside Paris. */
+  acceptFix: (fix: LocationFix) => void;
+}
+
+/** The one flow behind every "locate" button. `origin` is ready for use as a route's start. */
+export function useLocationRequest(
+  onLocated: (origin: Place, fix: LocationFix) => void,
+): LocationRequest {
+  const { t } = useTranslation('location');
+  const { locationSource } = useServices();
+  const isInForeground = useIsAppInForeground();
+  const [state, setState] = useState<LocationProblem | 'locating' | null>(null);
+  const problem = state === 'locating' ? null : state;
+  const requestIdRef = useRef(0);
+  // A fix can take 15 s, by which time the caller has rendered again.
+  const onLocatedRef = useRef(onLocated);
+  useEffect(() => {
+    onLocatedRef.current = onLocated;
+  });
+
+  const cancelRequest = useCallback(() => {
+    requestIdRef.current += 1;
+    setState(null);
+  }, []);
+  useEffect(() => cancelRequest, [cancelRequest]);
+
+  function acceptFix(fix: LocationFix): void {
+    setState(null);
+    onLocatedRef.current(toOriginPlace(fix, t('myLocation')), fix);
+  }
+
+  async function requestLocation(): Promise<void> {
+    const requestId = ++requestIdRef.current;
+    setState('locating');
+    const result = await locateUser(locationSource);
+    if (requestId !== requestIdRef.current) return;
+    if (result.status === 'located') acceptFix(result.fix);
+    else setState(result);
+  }
+
+  const resumeAfterSettings = useEffectEvent(async () => {
+    const isBlocked = problem?.status === 'denied' || problem?.status === 'services_off';
+    if (isBlocked && (await canReadPosition(locationSource))) await requestLocation();
+  });
+  useEffect(() => {
+    if (isInForeground) void resumeAfterSettings();
+  }, [isInForeground]);
+
+  return { isLocating: state === 'locating', problem, requestLocation, cancelRequest, acceptFix };
+}
