@@ -1,4 +1,4 @@
-import type { Camera } from '@/models/map';
+import type { Camera, Frame } from '@/models/map';
 import type { ColorScheme } from '@/models/settings';
 
 /** The whole network fits a phone's width at this zoom. */
@@ -8,6 +8,9 @@ export const MAX_OFFLINE_ZOOM = 14;
 export const MAX_ONLINE_ZOOM = 18;
 
 export const INITIAL_CAMERA: Camera = { center: { lat: 48.8555, lon: 2.3425 }, zoom: 13 };
+
+/** A round head above a dot that marks the position. */
+export const PIN_FRAME: Frame = { left: -23, top: -58, width: 46, height: 63 };
 
 export const LABEL_HALO_WIDTH = 1.5;
 /** Height of a label's row, as a multiple of its font size. */

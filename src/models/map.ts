@@ -1,6 +1,7 @@
 import type { Coordinate } from './geo';
 import type { Place } from './place';
 import type { PoiCategory } from './poi';
+import type { Route } from './route';
 import type { ColorScheme } from './settings';
 import type { TransitMode } from './transit';
 
@@ -28,6 +29,13 @@ export interface MapInsets {
   bottom: number;
 }
 
+/** What the map highlights. It survives a change of display mode. */
+export type MapOverlay =
+  | { type: 'route'; route: Route }
+  | { type: 'line'; lineId: string }
+  | { type: 'category'; category: PoiCategory }
+  | { type: 'quiz'; place: Place };
+
 export interface MapPolyline {
   /** Two polylines with the same key are identical. */
   key: string;
@@ -41,17 +49,18 @@ export interface MapPolyline {
   zIndex: number;
 }
 
-export type PinCategory = PoiCategory | 'station' | 'address';
+export type PinCategory = PoiCategory | 'station' | 'address' | 'destination' | 'quiz';
 
 export type MarkerSymbol =
   | { type: 'stop'; color: string }
   | { type: 'interchange' }
   | { type: 'transfer' }
+  | { type: 'origin' }
   | { type: 'mode'; mode: TransitMode }
   | { type: 'line'; lineId: string }
   | { type: 'poi'; category: PoiCategory }
   | { type: 'favorite' }
-  | { type: 'pin'; category: PinCategory | 'destination' | 'quiz' }
+  | { type: 'pin'; category: PinCategory }
   | { type: 'location' };
 
 export interface MarkerLabel {

@@ -1,0 +1,103 @@
+import type { Station } from '@/models/transit';
+import type { DetailLevel } from '@/services/map/detailLevels';
+import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from '@/services/map/labelText';
+
+import { computeDistance, type Point } from './samplePaths';
+import { searchAround, type PlacedSample, type SampleIndex } from './separatePaths';
+
+export interface StationLayout {
+  anchor: Point;
+  /** Runs from `anchor` to each line that the dot does not touch. Empty if it touches them all. */
+  connector: Point[];
+  labelSides: string;
+}
+
+const MIN_CONNECTOR_ZOOM = 13;
+/** Weight of the distance to the platforms, against the distances to the lines. */
+const PLATFORM_WEIGHT = 0.4;
+
+function computeCentroid(points: Point[]): Point {
+  return {
+    x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
+    y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
+  };
+}
+
+function findMinimum<Item>(items: Item[], computeCost: (item: Item) => number): Item {
+  const costs = items.map(computeCost);
+  return items[costs.indexOf(Math.min(...costs))];
+}
+
+/** Returns one point per line, where the lines come closest together near their `platforms`. */
+function findMeetingPoints(platforms: PlacedSample[], sampleIndex: SampleIndex): Point[] {
+  const center = computeCentroid(platforms);
+  const radius = Math.max(...platforms.map((platform) => computeDistance(platform, center))) + 1;
+  const nearbySamples = searchAround(sampleIndex, center, radius);
+  const samplesByLine = [...new Set(platforms.map(({ path }) => path.line))].map((line) =>
+    nearbySamples.filter(({ path }) => path.line === line),
+  );
+  const listClosestSamples = (point: Point): Point[] =>
+    samplesByLine.map((samples) => findMinimum(samples, (other) => computeDistance(other, point)));
+
+  return listClosestSamples(
+    findMinimum(samplesByLine.flat(), (candidate) =>
+      listClosestSamples(candidate).reduce(
+        (sum, sample) => sum + computeDistance(sample, candidate),
+        PLATFORM_WEIGHT * computeDistance(candidate, center),
+      ),
+    ),
+  );
+}
+
+/** Orders the label sides by the area of line that the station's name would cover. */
+function rankLabelSides(
+  station: Station,
+  anchor: Point,
+  level: DetailLevel,
+  sampleIndex: SampleIndex,
+): string {
+  const size = level.interchangeSize;
+  const dot = { left: anchor.x - size / 2, top: anchor.y - size / 2, width: size, height: size };
+  const label = measureLabel(station.name, level.fontSize);
+  return LABEL_DIRECTIONS.map((_, side) => {
+    const { left, top, width, height } = getLabelFrame(dot, label, side);
+    const covered = sampleIndex.search({
+      minX: left,
+      minY: top,
+      maxX: left + width,
+      maxY: top + height,
+    });
+    // Starting from `side` favors the straight sides when the areas are close.
+    return { side, cost: covered.reduce((sum, { path }) => sum + path.width, side) };
+  })
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ side }) => side)
+    .join('');
+}
+
+/** `platforms` are the samples at which the separated lines call at `station`. */
+export function layOutStation(
+  station: Station,
+  platforms: PlacedSample[],
+  level: DetailLevel,
+  sampleIndex: SampleIndex,
+): StationLayout {
+  if (platforms.length === 0) {
+    throw new Error(`station ${station.id} (${station.name}) is on no track`);
+  }
+  const meetingPoints = findMeetingPoints(platforms, sampleIndex);
+  const dotRadius = level.interchangeSize / 2;
+  const centroid = computeCentroid(meetingPoints);
+  const medoid = findMinimum(meetingPoints, (point) => computeDistance(point, centroid));
+  const anchor = computeCentroid(
+    meetingPoints.filter((point) => computeDistance(point, medoid) <= 2 * dotRadius),
+  );
+  const missedPoints = meetingPoints.filter(
+    (point) => level.zoom >= MIN_CONNECTOR_ZOOM && computeDistance(point, anchor) > dotRadius + 1,
+  );
+  return {
+    anchor,
+    connector: missedPoints.flatMap((point) => [anchor, point]),
+    labelSides: rankLabelSides(station, anchor, level, sampleIndex),
+  };
+}

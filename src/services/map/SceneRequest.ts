@@ -1,0 +1,32 @@
+import type { Coordinate } from '@/models/geo';
+import type { Language } from '@/models/language';
+import type { Camera, MapOverlay } from '@/models/map';
+import type { Place } from '@/models/place';
+import type { ColorScheme, DisplayMode } from '@/models/settings';
+
+import type { MapArea } from './camera';
+import type { DetailLevel } from './detailLevels';
+import type { LevelFeatures, PoiFeature } from './mapData';
+import type { MarkerLayout } from './MarkerLayout';
+
+export interface SceneRequest extends MapArea {
+  mode: Exclude<DisplayMode, 'diagram'>;
+  camera: Camera;
+  /** The scheme of the tiles in view. */
+  scheme: ColorScheme;
+  language: Language;
+  fontScale: number;
+  selectedPlace: Place | null;
+  overlay: MapOverlay | null;
+  favorites: readonly Place[];
+  userPosition: Coordinate | null;
+}
+
+/** What the steps of one `buildMapScene` call share. */
+export interface SceneContext {
+  request: SceneRequest;
+  level: DetailLevel;
+  features: LevelFeatures;
+  pois: PoiFeature[];
+  layout: MarkerLayout;
+}

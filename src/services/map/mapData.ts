@@ -1,0 +1,120 @@
+/** Loads what the scene is built from. scripts/overlay lays the network out for each level. */
+import { decode } from '@googlemaps/polyline-codec';
+
+import type { Coordinate } from '@/models/geo';
+import type { PointOfInterest } from '@/models/poi';
+import type { Line, Station } from '@/models/transit';
+import {
+  getWorldSize,
+  projectCoordinate,
+  unprojectPoint,
+  type WorldBounds,
+  type WorldPoint,
+} from '@/services/geo/mercator';
+import { listPois } from '@/services/pois/pois';
+import { getLine } from '@/services/transit/lines';
+import { getStation } from '@/services/transit/stations';
+import { createLazyGetter } from '@/utils/createLazyGetter';
+
+/** Decimal places of the encoded polylines, whose values are points at the level's zoom. */
+export const OVERLAY_PRECISION = 1;
+
+export interface EncodedLevel {
+  /** The dot of each station that the level shows, in the order of `stationIds`. */
+  anchors: string;
+  /** For each anchor, the label sides as digits, least crossed by lines first; space-separated. */
+  labelSides: string;
+  /** By anchor index: the path from an interchange's dot to the lines that miss it. */
+  connectors: Record<number, string>;
+  /** In drawing order. `bounds` is in points: minX, minY, maxX, maxY. */
+  paths: { lineId: string; bounds: number[]; points: string; badgePoints: string }[];
+}
+
+export interface EncodedOverlay {
+  /** Most important first. Each level shows a prefix of this list. */
+  stationIds: string[];
+  levels: Record<number, EncodedLevel>;
+}
+
+export interface StationFeature extends WorldPoint {
+  station: Station;
+  labelSides: string;
+  getConnector: (() => Coordinate[]) | null;
+}
+
+export interface PoiFeature extends WorldPoint {
+  poi: PointOfInterest;
+}
+
+export interface LinePath {
+  key: string;
+  line: Line;
+  bounds: WorldBounds;
+  getCoordinates(): Coordinate[];
+  /** Positions between stations where the line's badge covers no other line. */
+  getBadgePoints(): WorldPoint[];
+}
+
+export interface LevelFeatures {
+  /** Most important first. */
+  stations: StationFeature[];
+  /** In drawing order. */
+  paths: LinePath[];
+}
+
+export interface MapData {
+  getLevelFeatures(levelZoom: number): LevelFeatures;
+  /** By rank. */
+  listPoiFeatures(): PoiFeature[];
+  /** The town and district names drawn in the tiles of a zoom: left, top, right, bottom, repeated. */
+  getTileLabelBoxes(tileZoom: number): number[];
+}
+
+function decodeLevel(levelZoom: number): LevelFeatures {
+  const { stationIds, levels } = require('@assets/data/overlay.json') as EncodedOverlay;
+  const level = levels[levelZoom];
+  const worldSize = getWorldSize(levelZoom);
+  const decodePoints = (text: string): WorldPoint[] =>
+    decode(text, OVERLAY_PRECISION).map((pair) => ({
+      x: pair[0] / worldSize,
+      y: pair[1] / worldSize,
+    }));
+  const createCoordinatesGetter = (text: string): (() => Coordinate[]) =>
+    createLazyGetter(() => decodePoints(text).map(unprojectPoint));
+  const labelSides = level.labelSides.split(' ');
+
+  return {
+    stations: decodePoints(level.anchors).map(({ x, y }, index) => ({
+      x,
+      y,
+      station: getStation(stationIds[index]),
+      labelSides: labelSides[index],
+      getConnector: level.connectors[index]
+        ? createCoordinatesGetter(level.connectors[index])
+        : null,
+    })),
+    paths: level.paths.map((path, index) => {
+      const [minX, minY, maxX, maxY] = path.bounds.map((value) => value / worldSize);
+      return {
+        key: `${levelZoom}/${index}`,
+        line: getLine(path.lineId),
+        bounds: { minX, minY, maxX, maxY },
+        getCoordinates: createCoordinatesGetter(path.points),
+        getBadgePoints: createLazyGetter(() => decodePoints(path.badgePoints)),
+      };
+    }),
+  };
+}
+
+const featuresByLevelZoom: Record<number, LevelFeatures> = {};
+
+/** Decodes each level, and each path within it, on first use. */
+export const bundledMapData: MapData = {
+  getLevelFeatures: (levelZoom) => (featuresByLevelZoom[levelZoom] ??= decodeLevel(levelZoom)),
+  listPoiFeatures: createLazyGetter(() =>
+    listPois().map((poi) => ({ ...projectCoordinate(poi), poi })),
+  ),
+  getTileLabelBoxes: (tileZoom) =>
+    (require('@assets/tiles/street-labels.json') as Partial<Record<number, number[]>>)[tileZoom] ??
+    [],
+};

@@ -1,0 +1,107 @@
+/** Turns each kind of feature into a candidate for `MarkerLayout`. */
+import { PIN_FRAME } from '@/constants/mapStyle';
+import type { Coordinate } from '@/models/geo';
+import type { Language } from '@/models/language';
+import type { MarkerSymbol, PinCategory } from '@/models/map';
+import type { Place } from '@/models/place';
+import type { Line } from '@/models/transit';
+import { projectCoordinate, type WorldPoint } from '@/services/geo/mercator';
+import { getPlaceKey } from '@/services/places/placeKey';
+import { toPoiPlace } from '@/services/pois/pois';
+import { getLine } from '@/services/transit/lines';
+import { toStationPlace } from '@/services/transit/stations';
+
+import type { DetailLevel } from './detailLevels';
+import type { PoiFeature, StationFeature } from './mapData';
+import type { MarkerCandidate } from './MarkerLayout';
+import type { SceneRequest } from './SceneRequest';
+
+/** Below, right, left, above. */
+const DEFAULT_LABEL_SIDES = '2013';
+
+const LOCATION_SIZE = 44;
+/** The `map` size of LineBadge. */
+const BADGE_HEIGHT = 16;
+
+export function createCandidate(
+  { x, y }: WorldPoint,
+  place: Place,
+  symbol: MarkerSymbol,
+  size: number,
+  labelSides = DEFAULT_LABEL_SIDES,
+): MarkerCandidate {
+  const symbolFrame = { left: -size / 2, top: -size / 2, width: size, height: size };
+  return { id: getPlaceKey(place), x, y, symbol, symbolFrame, place, labelSides };
+}
+
+function createUnlabeledCandidate(
+  { x, y }: WorldPoint,
+  id: string,
+  symbol: MarkerSymbol,
+  width: number,
+  height: number,
+): MarkerCandidate {
+  const symbolFrame = { left: -width / 2, top: -height / 2, width, height };
+  return { id, x, y, symbol, symbolFrame, place: null, labelSides: '' };
+}
+
+export function createStationCandidate(
+  feature: StationFeature,
+  mode: SceneRequest['mode'],
+  level: DetailLevel,
+): MarkerCandidate {
+  const { station, labelSides } = feature;
+  const place = toStationPlace(station);
+  if (mode === 'street') {
+    const symbol = { type: 'mode', mode: station.modes[0] } as const;
+    return createCandidate(feature, place, symbol, level.modeSymbolSize);
+  }
+  if (station.lineIds.length > 1) {
+    const symbol = { type: 'interchange' } as const;
+    return createCandidate(feature, place, symbol, level.interchangeSize, labelSides);
+  }
+  const symbol = { type: 'stop', color: getLine(station.lineIds[0]).colorHex } as const;
+  return createCandidate(feature, place, symbol, level.stopSize, labelSides);
+}
+
+export function createPoiCandidate(
+  feature: PoiFeature,
+  language: Language,
+  size: number,
+): MarkerCandidate {
+  const { poi } = feature;
+  const symbol = { type: 'poi', category: poi.category } as const;
+  return createCandidate(feature, toPoiPlace(poi, language), symbol, size);
+}
+
+export function createPinCandidate(
+  point: WorldPoint,
+  place: Place,
+  category: PinCategory,
+): MarkerCandidate {
+  return { ...createCandidate(point, place, { type: 'pin', category }, 0), symbolFrame: PIN_FRAME };
+}
+
+/** `badgeIndex` tells the badges of one line apart. */
+export function createBadgeCandidate(
+  point: WorldPoint,
+  line: Line,
+  badgeIndex: number,
+  fontScale: number,
+): MarkerCandidate {
+  const height = BADGE_HEIGHT * fontScale;
+  const width = height * Math.max(1, 0.4 * (line.shortName.length + 1));
+  const symbol = { type: 'line', lineId: line.id } as const;
+  return createUnlabeledCandidate(point, `line:${line.id}:${badgeIndex}`, symbol, width, height);
+}
+
+export function createLocationCandidate(position: Coordinate): MarkerCandidate {
+  const point = projectCoordinate(position);
+  return createUnlabeledCandidate(
+    point,
+    'location',
+    { type: 'location' },
+    LOCATION_SIZE,
+    LOCATION_SIZE,
+  );
+}

@@ -1,0 +1,162 @@
+/** Places what the user asked to see: pins, a highlighted route or line, a category. */
+import type { PinCategory } from '@/models/map';
+import type { Place } from '@/models/place';
+import {
+  getWorldSize,
+  projectCoordinate,
+  unprojectPoint,
+  type WorldPoint,
+} from '@/services/geo/mercator';
+import { findPlacePoi } from '@/services/places/placeReference';
+import { findNearestStation } from '@/services/transit/nearestStation';
+
+import { containsPoint, getViewBounds } from './camera';
+import {
+  createWalkPath,
+  type Highlight,
+  type HighlightPath,
+  type HighlightStop,
+} from './highlight';
+import type { StationFeature } from './mapData';
+import {
+  createBadgeCandidate,
+  createCandidate,
+  createPinCandidate,
+  createStationCandidate,
+} from './markerCandidates';
+import { MARKER_MARGIN, type MarkerCandidate } from './MarkerLayout';
+import type { SceneContext } from './SceneRequest';
+
+const END_SIZE = 15;
+const TRANSFER_SIZE = 22;
+const MIN_STOP_SIZE = 8;
+const PATH_SAMPLE_SPACING = 8;
+const ALL_LABEL_SIDES = '01234567';
+/** Fractions of a path's visible length at which its badge is tried. */
+const BADGE_POSITIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8, 0.45, 0.55, 0.1, 0.9];
+
+function findStationFeature(
+  { features }: SceneContext,
+  stationId: string | null,
+): StationFeature | undefined {
+  return features.stations.find(({ station }) => station.id === stationId);
+}
+
+export function getPinCategory(place: Place): PinCategory {
+  if (place.kind === 'station') return 'station';
+  return findPlacePoi(place)?.category ?? 'address';
+}
+
+/** The pin replaces the place's own symbol. */
+export function placePin(context: SceneContext, place: Place, category: PinCategory): void {
+  const point = findStationFeature(context, place.refId) ?? projectCoordinate(place);
+  context.layout.forceSymbol(createPinCandidate(point, place, category));
+}
+
+/** Marks the station nearest to `place`, and returns the walk to it. */
+export function placeNearestStation(context: SceneContext, place: Place): HighlightPath[] {
+  const feature = findStationFeature(context, findNearestStation(place).station.id);
+  if (!feature) return [];
+  context.layout.placeSymbol(
+    createStationCandidate(feature, context.request.mode, context.level),
+    0,
+  );
+  return [createWalkPath(place, unprojectPoint(feature))];
+}
+
+function createStopCandidate(context: SceneContext, stop: HighlightStop): MarkerCandidate {
+  const { place, role, line } = stop;
+  const point = projectCoordinate(stop.coordinate);
+  if (role === 'transfer')
+    return createCandidate(point, place, { type: role }, TRANSFER_SIZE, ALL_LABEL_SIDES);
+  if (role === 'end')
+    return createCandidate(point, place, { type: 'interchange' }, END_SIZE, ALL_LABEL_SIDES);
+  const size = Math.max(MIN_STOP_SIZE, context.level.stopSize);
+  return createCandidate(
+    point,
+    place,
+    { type: 'stop', color: line.colorHex },
+    size,
+    ALL_LABEL_SIDES,
+  );
+}
+
+/** Returns a point every PATH_SAMPLE_SPACING along the part of `path` that is in view. */
+function sampleVisiblePoints({ request }: SceneContext, path: HighlightPath): WorldPoint[] {
+  const bounds = getViewBounds(request.camera, request.size, 0);
+  const spacing = PATH_SAMPLE_SPACING / getWorldSize(request.camera.zoom);
+  const points = path.coordinates.map(projectCoordinate);
+  const samples: WorldPoint[] = [];
+  let offset = 0;
+  for (let index = 1; index < points.length; index++) {
+    const from = points[index - 1];
+    const to = points[index];
+    const length = Math.hypot(to.x - from.x, to.y - from.y);
+    const isNearView = containsPoint(bounds, from, length);
+    for (; isNearView && offset < length; offset += spacing) {
+      const ratio = offset / length;
+      const sample = { x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio };
+      if (containsPoint(bounds, sample)) samples.push(sample);
+    }
+    offset = Math.max(0, offset - length);
+  }
+  return samples;
+}
+
+/** Places the symbols of a highlight's ends and transfers, and steers labels off its paths. */
+export function placeKeyStops(context: SceneContext, { paths, stops }: Highlight): void {
+  const { layout, request } = context;
+  for (const { x, y } of paths.flatMap((path) => sampleVisiblePoints(context, path))) {
+    layout.addObstacle({ minX: x, minY: y, maxX: x, maxY: y });
+  }
+  const route = request.overlay?.type === 'route' ? request.overlay.route : null;
+  if (route) {
+    const { destPlace } = route;
+    const lastStop = stops.find(({ place }) => place.refId === destPlace.refId);
+    const point = projectCoordinate(lastStop?.coordinate ?? destPlace);
+    layout.forceSymbol(createPinCandidate(point, destPlace, 'destination'));
+  }
+  for (const stop of stops) {
+    if (stop.role === 'transfer') layout.forceSymbol(createStopCandidate(context, stop));
+  }
+  for (const stop of stops) {
+    if (stop.role === 'end') layout.placeSymbol(createStopCandidate(context, stop), 0);
+  }
+  if (route) {
+    const { originPlace } = route;
+    const point = projectCoordinate(originPlace);
+    layout.placeSymbol(createCandidate(point, originPlace, { type: 'origin' }, END_SIZE), 0);
+  }
+}
+
+function placePathBadges(context: SceneContext, paths: HighlightPath[]): void {
+  const { layout } = context;
+  paths.forEach((path, pathIndex) => {
+    const { line } = path;
+    const points = sampleVisiblePoints(context, path);
+    if (!line || points.length === 0) return;
+    BADGE_POSITIONS.some((fraction) => {
+      const point = points[Math.floor(fraction * points.length)];
+      return layout.placeSymbol(
+        createBadgeCandidate(point, line, pathIndex, context.request.fontScale),
+        0,
+      );
+    });
+  });
+}
+
+/** Places a highlight's line badges, and the stops in between that still have room. */
+export function placeIntermediateStops(context: SceneContext, { paths, stops }: Highlight): void {
+  const { layout, level, request } = context;
+  const bounds = getViewBounds(request.camera, request.size, MARKER_MARGIN);
+  // Where the level thins the stations out, the stops would leave no room for a badge.
+  const areBadgesFirst = level.stationSpacing > 0;
+  if (areBadgesFirst) placePathBadges(context, paths);
+  stops
+    .filter(({ role }) => role === 'intermediate')
+    .map((stop) => createStopCandidate(context, stop))
+    .filter((candidate) => containsPoint(bounds, candidate))
+    .forEach((candidate) => layout.placeSymbol(candidate, 1));
+  if (!areBadgesFirst) placePathBadges(context, paths);
+  layout.placeLabels();
+}
