@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { AppText } from '@/components/common/AppText';
+import { maxFontScales } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+interface MapAttributionProps {
+  tileSet: 'street' | 'diagram';
+  /** How far a sheet is raised above its collapsed height. The credit must never be covered. */
+  sheetLift: SharedValue<number>;
+}
+
+export function MapAttribution({ tileSet, sheetLift }: MapAttributionProps): ReactElement {
+  const { t } = useTranslation('map');
+  const { colors } = useTheme();
+  const liftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -sheetLift.get() }] }));
+  return (
+    <Animated.View style={[styles.plate, { backgroundColor: colors.glassFill }, liftStyle]}>
+      <AppText color="textOnFill" maxFontSizeMultiplier={maxFontScales.overlay} style={styles.text}>
+        {t(`attribution.${tileSet}`)}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    flexShrink: 1,
+    paddingHorizontal: 5,
+    borderRadius: 7,
+    opacity: 0.92,
+    pointerEvents: 'none',
+  },
+  text: { fontSize: 9.5, lineHeight: 14 },
+});

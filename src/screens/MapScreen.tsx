@@ -1,0 +1,142 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+
+import { MetroDiagram } from '@/components/diagram/MetroDiagram';
+import { LocateButton } from '@/components/location/LocateButton';
+import { LocationProblemDialog } from '@/components/location/LocationProblemDialog';
+import { CategoryChips } from '@/components/map/CategoryChips';
+import { CategorySheet } from '@/components/map/CategorySheet';
+import { MapControls } from '@/components/map/MapControls';
+import { OverlayBar, type BarOverlay } from '@/components/map/OverlayBar';
+import { SearchPanel } from '@/components/map/SearchPanel';
+import { StreetMapLayer } from '@/components/map/StreetMapLayer';
+import { PlaceSheet } from '@/components/place/PlaceSheet';
+import { ZoomControls } from '@/components/viewport/ZoomControls';
+import { spacing } from '@/constants/theme';
+import { useLocationRequest } from '@/hooks/useLocationRequest';
+import { useMapCamera } from '@/hooks/useMapCamera';
+import { useMapLayout } from '@/hooks/useMapLayout';
+import { useMapStore, useRouteStore, useSettingsStore } from '@/hooks/useStores';
+import { useUserPosition } from '@/hooks/useUserPosition';
+import type { Place } from '@/models/place';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { isNearNetwork } from '@/services/location/locateUser';
+import { toStationPlace } from '@/services/transit/stations';
+import type { RouteEndpoint } from '@/stores/routeStore';
+
+export function MapScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const mode = useSettingsStore((state) => state.displayMode);
+  const setEndpoint = useRouteStore((state) => state.setEndpoint);
+  const { selectedPlace, overlay, selectPlace, clearOverlay } = useMapStore((state) => state);
+  const isDiagram = mode === 'diagram';
+  const hasSheet = selectedPlace !== null || overlay?.type === 'category';
+  const { area, sheetLayout } = useMapLayout(hasSheet ? 'sheet' : overlay ? 'bar' : 'search');
+  const mapCamera = useMapCamera(area, isFocused);
+
+  const [fixCount, setFixCount] = useState(0);
+  const userPosition = useUserPosition(isFocused && !isDiagram, fixCount);
+  const locationRequest = useLocationRequest((_, fix) => {
+    setFixCount(fixCount + 1);
+    // The diagram has no dot, and the street map ends where the network does.
+    if (isDiagram || !isNearNetwork(fix)) selectPlace(toStationPlace(fix.nearest.station));
+    else mapCamera.showCoordinate(fix.position);
+  });
+
+  // A late fix must not take the camera from what the user has turned to since.
+  const { cancelRequest } = locationRequest;
+  useEffect(() => cancelRequest, [cancelRequest, isFocused, selectedPlace, overlay]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused || !hasSheet) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (selectedPlace) selectPlace(null);
+      else clearOverlay();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, hasSheet, selectedPlace, selectPlace, clearOverlay]);
+
+  function planRoute(endpoint: RouteEndpoint, place: Place): void {
+    setEndpoint(endpoint, place);
+    selectPlace(null);
+    navigation.openRoutePlanner();
+  }
+
+  function returnToSource(source: BarOverlay): void {
+    if (source.type === 'route') return navigation.openRouteResult();
+    if (source.type === 'line') return navigation.openLine(source.lineId);
+    clearOverlay();
+    navigation.openQuiz();
+  }
+
+  function renderPanel(): ReactElement {
+    if (selectedPlace || overlay?.type === 'category') {
+      // Lifts the buttons and the attribution above the sheet.
+      return <View style={{ height: sheetLayout.collapsedHeight - spacing.ms }} />;
+    }
+    if (overlay)
+      return <OverlayBar overlay={overlay} onBack={returnToSource} onClear={clearOverlay} />;
+    return (
+      <>
+        {!isDiagram && <CategoryChips />}
+        <SearchPanel
+          onOpenSearch={navigation.openSearch}
+          onOpenSettings={navigation.openSettings}
+        />
+      </>
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      {isDiagram ? (
+        <MetroDiagram
+          selectedPlace={selectedPlace ?? (overlay?.type === 'quiz' ? overlay.place : null)}
+          route={overlay?.type === 'route' ? overlay.route : null}
+          highlightedLineId={overlay?.type === 'line' ? overlay.lineId : null}
+          insets={area.insets}
+          onSelectStation={(station) => selectPlace(toStationPlace(station))}
+          onPressBackground={() => selectPlace(null)}
+        />
+      ) : (
+        <StreetMapLayer mode={mode} area={area} mapCamera={mapCamera} userPosition={userPosition} />
+      )}
+      <MapControls
+        tileSet={isDiagram ? 'diagram' : 'street'}
+        sheetLift={sheetLayout.lift}
+        buttons={
+          <>
+            {!isDiagram && (
+              <ZoomControls
+                onZoomIn={() => mapCamera.zoomBy(1)}
+                onZoomOut={() => mapCamera.zoomBy(-1)}
+              />
+            )}
+            <LocateButton request={locationRequest} />
+          </>
+        }
+      >
+        {renderPanel()}
+      </MapControls>
+      {selectedPlace && (
+        <PlaceSheet
+          place={selectedPlace}
+          layout={sheetLayout}
+          onRoute={planRoute}
+          onSelectLine={navigation.openLine}
+        />
+      )}
+      {!selectedPlace && overlay?.type === 'category' && (
+        <CategorySheet category={overlay.category} layout={sheetLayout} />
+      )}
+      <LocationProblemDialog request={locationRequest} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});
