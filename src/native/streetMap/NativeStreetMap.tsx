@@ -1,10 +1,6 @@
 import { Fragment, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, {
-  type MapPressEvent,
-  type MapViewProps,
-  type MarkerPressEvent,
-} from 'react-native-maps';
+import MapView, { type MapPressEvent, type MapViewProps } from 'react-native-maps';
 import { MIN_ZOOM } from '@/constants/mapStyle';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTileStore } from '@/hooks/useStores';
@@ -46,8 +42,9 @@ export function NativeStreetMap(props: NativeStreetMapProps): ReactElement {
   useBundledTileRequests('street', viewport);
   useDownloadedTileRequests(viewport);
 
-  function handlePress({ nativeEvent }: MapPressEvent | MarkerPressEvent): void {
-    onPress(toCoordinate(nativeEvent.coordinate));
+  function handleMapPress({ nativeEvent }: MapPressEvent): void {
+    // A marker's own press event bubbles up to the map, in addition to `onMarkerPress`.
+    if (nativeEvent.action !== 'marker-press') onPress(toCoordinate(nativeEvent.coordinate));
   }
 
   return (
@@ -68,8 +65,8 @@ export function NativeStreetMap(props: NativeStreetMapProps): ReactElement {
         showsCompass={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onPress={handlePress}
-        onMarkerPress={handlePress}
+        onPress={handleMapPress}
+        onMarkerPress={({ nativeEvent }) => onPress(toCoordinate(nativeEvent.coordinate))}
         onMapLoaded={onMapLoaded}
         {...cameraHandlers}
         {...getPlatformProps(maxZoom)}

@@ -181,14 +181,20 @@ export class TileExtractor {
   }
 
   private *writeRequestedTiles(reader: ArchiveReader, index: TileIndex): SlicedTask<void> {
-    const entries = this.listMissingEntries(index);
-    if (entries.length === 0) return;
-    for (const entry of entries) {
-      this.writeTileIfMissing(reader, entry);
-      yield;
+    let hasNewTiles = false;
+    try {
+      for (const entry of this.listMissingEntries(index)) {
+        this.writeTileIfMissing(reader, entry);
+        hasNewTiles = true;
+        yield;
+      }
+    } finally {
+      // The tiles written before the disk filled up are shown too.
+      if (hasNewTiles) {
+        this.publishTiles([...this.state.tileUris.keys(), ...this.missingKeys]);
+        this.updateState({ revision: this.state.revision + 1 });
+      }
     }
-    this.publishTiles([...this.state.tileUris.keys(), ...this.missingKeys]);
-    this.updateState({ revision: this.state.revision + 1 });
   }
 
   /** Returns true if it wrote the file. */
