@@ -1,0 +1,10 @@
+import type { RouteRequest } from './route';
+
+/** What the user asked for and chose. Routes are recomputed from it, never stored. */
+export interface Trip {
+  request: RouteRequest;
+  /** Index of the selected route in the plan. */
+  optionIndex: number;
+  /** ISO 8601. */
+  plannedAt: string;
+}
