@@ -1,0 +1,31 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useConnectivityStore, useStorageStore } from './useStores';
+
+const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+/** Loads the fonts and the user's data behind the splash screen. Returns true once both settle. */
+export function useLaunch(): boolean {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const storageStatus = useStorageStore((state) => state.status);
+  const loadUserData = useStorageStore((state) => state.loadUserData);
+  const watchConnection = useConnectivityStore((state) => state.watchConnection);
+  const isReady = (areFontsLoaded || fontError !== null) && storageStatus !== 'loading';
+
+  useEffect(() => {
+    void loadUserData();
+  }, [loadUserData]);
+
+  useEffect(() => watchConnection(), [watchConnection]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return isReady;
+}
