@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import {
+  fontFamilies,
+  maxFontScales,
+  radii,
+  spacing,
+  typography,
+  type ColorName,
+} from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { Icon, type IconName } from './Icon';
+
+const VARIANT_COLORS = {
+  primary: { fill: 'accentFill', label: 'onSolid' },
+  secondary: { fill: 'accentTint', label: 'accentText' },
+  neutral: { fill: 'fill', label: 'text' },
+  danger: { fill: 'dangerFill', label: 'onSolid' },
+} satisfies Record<string, { fill: ColorName; label: ColorName }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_COLORS;
+  icon?: IconName;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <PaperButton
+      mode="contained"
+      accessibilityLabel={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      buttonColor={colors[VARIANT_COLORS[variant].fill]}
+      textColor={colors[VARIANT_COLORS[variant].label]}
+      icon={icon && (({ color }) => <Icon name={icon} size={18} colorValue={color} />)}
+      maxFontSizeMultiplier={maxFontScales.overlay}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={[styles.label, !icon && styles.labelWithoutIcon]}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.control },
+  content: { minHeight: 50 },
+  label: { ...typography.body, fontFamily: fontFamilies.semibold },
+  labelWithoutIcon: { marginHorizontal: spacing.md },
+});

@@ -1,0 +1,41 @@
+export const search = {
+  field: {
+    search: 'Station, place or address',
+    origin: 'Where from?',
+    destination: 'Where to?',
+    clear: 'Clear search',
+  },
+  filters: { all: 'All', station: 'Stations', poi: 'POIs', address: 'Addresses' },
+  sections: {
+    favorite: 'Favorites',
+    recent: 'Recent Searches',
+    mainStations: 'Main stations',
+    topSights: 'Top sights',
+    streets: 'Streets on the offline map',
+  },
+  showMore: 'Show more',
+  showMoreOf: 'Show more: {{section}}',
+  searching: 'Searching',
+  nearestStation: { hint: 'Uses your current location', locating: 'Finding your location…' },
+  hiddenStations: {
+    message_one: '{{count}} matching station is outside the City Center.',
+    message_other: '{{count}} matching stations are outside the City Center.',
+    action: 'Show all stations',
+  },
+  addresses: {
+    needsConnection: 'needs connection',
+    offline: 'Connect to search new addresses; saved and recent addresses still work.',
+    unavailable: 'Address search unavailable, try again.',
+    loading: 'Searching addresses…',
+    promptTitle: 'Find an address',
+    prompt: 'Type at least {{count}} characters of an address in Paris or its region.',
+  },
+  noResults: {
+    title: 'No results',
+    all: 'Check the spelling, or try fewer words.',
+    station: 'No station has this name.',
+    poi: 'No point of interest has this name.',
+    address: 'No such address was found in the Paris region.',
+    searchAll: 'Search everything',
+  },
+} as const;
