@@ -1,0 +1,73 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { FavoritesScreen } from '@/screens/FavoritesScreen';
+import { MapScreen } from '@/screens/MapScreen';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 58;
+/** The largest size at which four labels fit a 320 pt window. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+function createTabOptions(
+  title: string,
+  icon: 'map' | 'git-compare' | 'star' | 'help-circle',
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={focused ? 'accentText' : 'textSecondary'}
+      />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        variant="caption"
+        weight="medium"
+        color={focused ? 'accentText' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      // react-native-maps loses its overlays on Android when its screen is detached.
+      detachInactiveScreens={false}
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        options={createTabOptions(t('tabs.map'), 'map')}
+      />
+      <Tab.Screen
+        name="Favorites"
+        component={FavoritesScreen}
+        options={createTabOptions(t('tabs.favorites'), 'star')}
+      />
+    </Tab.Navigator>
+  );
+}
