@@ -1,0 +1,27 @@
+import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Jest has no layout engine: FlashList gets a 400x900 window and 60 pt rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureWindow = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureWindow,
+    measureFirstChildLayout: measureWindow,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+  };
+});
+
+setUpTests();
+failOnConsole();
+configure({ asyncUtilTimeout: 5000 });
+
+// With fake timers, animations and debounces advance only inside Testing Library's `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
