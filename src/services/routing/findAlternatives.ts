@@ -1,0 +1,80 @@
+/** The routes offered beside the best one. */
+import type { RideLeg, RouteReason } from '@/models/route';
+
+import {
+  countTransfers,
+  findItinerary,
+  type Itinerary,
+  type ItineraryQuery,
+} from './findItinerary';
+
+export interface Candidate extends Itinerary {
+  reason: RouteReason;
+}
+
+const MAX_DIRECT_WALK_MINUTES = 20;
+/** A route on the same lines as another is worth listing only if it saves this much. */
+const MIN_SAME_LINES_SAVED_MINUTES = 3;
+/** The most time that a rider is assumed to trade for one transfer less, penalty aside. */
+const FEWER_TRANSFERS_SURCHARGE_MINUTES = 10;
+/** A rider who avoids transfers does not want them replaced by long walks. */
+const FEWER_TRANSFERS_WALK_COST_FACTOR = 1.5;
+
+function listRides({ legs }: Itinerary): RideLeg[] {
+  return legs.filter((leg) => leg.type === 'ride');
+}
+
+function isVariantOf(itinerary: Itinerary, other: Itinerary): boolean {
+  const rides = listRides(itinerary);
+  const otherRides = listRides(other);
+  const hasSameField = (field: keyof RideLeg): boolean =>
+    rides.every((ride, index) => ride[field] === otherRides[index][field]);
+  if (rides.length !== otherRides.length || !hasSameField('lineId')) return false;
+  return (
+    (hasSameField('fromStationId') && hasSameField('toStationId')) ||
+    other.expectedMinutes - itinerary.expectedMinutes < MIN_SAME_LINES_SAVED_MINUTES
+  );
+}
+
+/**
+ * Returns at most one alternative per reason, fastest first. `query` holds every station within
+ * walking distance of each end. `best` is null when a restriction blocks the nearest stations.
+ */
+export function findAlternatives(
+  query: ItineraryQuery,
+  best: Itinerary | null,
+  directWalk: Itinerary,
+): Candidate[] {
+  const alternatives: Candidate[] = [];
+
+  function addIfDifferent(reason: RouteReason, itinerary: Itinerary): void {
+    const isUseful =
+      listRides(itinerary).length > 0 && itinerary.expectedMinutes < directWalk.expectedMinutes;
+    const isListed = [best, ...alternatives].some(
+      (other) => other && isVariantOf(itinerary, other),
+    );
+    if (isUseful && !isListed) alternatives.push({ ...itinerary, reason });
+  }
+
+  const fastest = findItinerary(query);
+  if (fastest !== null) addIfDifferent('other_station', fastest);
+
+  const reference = best ?? fastest;
+  if (reference !== null && countTransfers(reference.legs) > 0) {
+    const simplest = findItinerary({
+      ...query,
+      transferSurchargeMinutes: FEWER_TRANSFERS_SURCHARGE_MINUTES,
+      walkCostFactor: FEWER_TRANSFERS_WALK_COST_FACTOR,
+    })!;
+    if (countTransfers(simplest.legs) < countTransfers(reference.legs)) {
+      addIfDifferent('fewer_transfers', simplest);
+    }
+  }
+
+  const isBestAWalk = best?.legs.length === 1 && best.legs[0].type === 'walk';
+  const maxWalkMinutes = Math.max(MAX_DIRECT_WALK_MINUTES, reference?.expectedMinutes ?? 0);
+  if (!isBestAWalk && directWalk.expectedMinutes <= maxWalkMinutes) {
+    alternatives.push({ ...directWalk, reason: 'walk' });
+  }
+  return alternatives.sort((left, right) => left.expectedMinutes - right.expectedMinutes);
+}
