@@ -18,8 +18,8 @@ const ENGLISH_WORDS_BY_FRENCH_WORD = new Map(Object.entries(translations));
 const VARIANT_COST = 0.1;
 const TRANSLATION_COST = 0.2;
 const INITIALS_COST = 0.5;
-/** Keeps "sta" from listing every "Gare" through "station". */
-const MIN_TRANSLATION_PREFIX_LENGTH = 4;
+/** Keeps "sta" from matching "Gare" through "station", or "Saint-Ambroise" through "stambroise". */
+const MIN_DERIVED_PREFIX_LENGTH = 4;
 const MIN_INITIALS_LENGTH = 3;
 /** Applies inside a name. From its first word, any number of words can be joined. */
 const MAX_JOINED_WORD_COUNT = 3;
@@ -40,7 +40,7 @@ function listWordTerms({ text, canonical }: Token, index: number): NameTerm[] {
       text: englishWord,
       wordMask,
       cost: TRANSLATION_COST,
-      minPrefixLength: MIN_TRANSLATION_PREFIX_LENGTH,
+      minPrefixLength: MIN_DERIVED_PREFIX_LENGTH,
     });
   }
   return terms;
@@ -52,7 +52,7 @@ function listJoinedTerms(first: Token, startIndex: number, tokens: Token[]): Nam
   const terms: NameTerm[] = [];
   for (let text of first.text === 'saint' ? ['saint', 'st'] : [first.text]) {
     tokens.slice(startIndex + 1, startIndex + maxWordCount).forEach((token, offset) => {
-      const minPrefixLength = text.length + 1;
+      const minPrefixLength = Math.max(text.length + 1, MIN_DERIVED_PREFIX_LENGTH);
       const wordMask = buildWordMask(startIndex, startIndex + offset + 2);
       text += token.text;
       terms.push({ text, wordMask, cost: VARIANT_COST, minPrefixLength });

@@ -4,9 +4,10 @@ import type { Place, RecentSearch, SavedPlace } from '@/models/place';
 import type { PointOfInterest } from '@/models/poi';
 import type { Station, TransitMode } from '@/models/transit';
 import { toAddressPlace } from '@/services/places/addressPlace';
+import { findPlaceStation } from '@/services/places/placeReference';
 import { toPoiPlace } from '@/services/pois/pois';
 import { getLine } from '@/services/transit/lines';
-import { findStation, toStationPlace } from '@/services/transit/stations';
+import { toStationPlace } from '@/services/transit/stations';
 
 import stationAliases from '../../../content/search/stationAliases.json';
 
@@ -38,6 +39,10 @@ const QUALIFIERS_BY_MODE: Record<TransitMode, string> = {
 /** A station with this many departures a day, or a sight of this rank, has popularity 0.5. */
 const MEDIUM_DEPARTURE_COUNT = 700;
 const MEDIUM_POI_RANK = 100;
+
+export function isOuterStation(place: Place): boolean {
+  return findPlaceStation(place)?.isCityCenter === false;
+}
 
 function toNames(texts: string[], priority: number): SearchEntry<unknown>['names'] {
   return [...new Set(texts)].map((text) => ({ text, priority }));
@@ -91,12 +96,11 @@ export function* generatePoiEntries(pois: readonly PointOfInterest[]): PlaceEntr
 
 export function* generateFavoriteEntries(favorites: readonly SavedPlace[]): PlaceEntries {
   for (const favorite of favorites) {
-    const station = favorite.kind === 'station' ? findStation(favorite.refId ?? '') : undefined;
     yield {
       value: {
         groupKind: 'favorite',
         placeKind: favorite.kind,
-        isOuterStation: station?.isCityCenter === false,
+        isOuterStation: isOuterStation(favorite),
         getPlace: () => favorite,
       },
       names: [

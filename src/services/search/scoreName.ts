@@ -8,8 +8,10 @@ export interface SearchMatch<Value> {
   score: number;
   /** Typos, or the equivalent of an ignored keyword. */
   errorCount: number;
-  /** True when the name itself has every word of the query. */
-  hasEveryWord: boolean;
+  /** The words of the query that the name itself lacks. */
+  missingWordCount: number;
+  /** True when the query spells out every keyword of the name. */
+  isComplete: boolean;
 }
 
 /** The query spells out every keyword of the name. The name's priority is added too. */
@@ -61,7 +63,7 @@ export function scoreName<Value>(
   let usedMask = 0;
   let wholeWordMask = 0;
   let typoCount = 0;
-  let hasEveryWord = true;
+  let missingWordCount = 0;
   let hasIgnoredKeyword = false;
 
   for (let index = 0; index < query.words.length; index++) {
@@ -74,7 +76,7 @@ export function scoreName<Value>(
       typoCount += match.typoCount;
       continue;
     }
-    hasEveryWord = false;
+    missingWordCount++;
     const word = query.words[index];
     if (isContextWord(word, name)) {
       score -= CONTEXT_WORD_COST;
@@ -95,5 +97,5 @@ export function scoreName<Value>(
   // `x & -x` is the lowest set bit.
   if (usedMask & name.keywordMask & -name.keywordMask) score += FIRST_WORD_BONUS;
   const errorCount = hasIgnoredKeyword ? IGNORED_KEYWORD_ERROR_COUNT : typoCount;
-  return { value: name.entry.value, score, errorCount, hasEveryWord };
+  return { value: name.entry.value, score, errorCount, missingWordCount, isComplete };
 }

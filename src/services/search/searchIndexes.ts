@@ -44,10 +44,15 @@ function findBestMatch<Value>(matches: SearchMatch<Value>[]): SearchMatch<Value>
   return matches.reduce((best, match) => (match.score > best.score ? match : best), matches[0]);
 }
 
+/** Beside "Gare de l'Est", "Mont d'Est" is noise, although it has the query's only keyword. */
+function isRelevant(match: SearchMatch<unknown>, bestMatch: SearchMatch<unknown>): boolean {
+  if (match.errorCount > bestMatch.errorCount) return false;
+  return match.isComplete || match.missingWordCount <= bestMatch.missingWordCount + 1;
+}
+
 /**
  * Returns the best match of each matching entry, unsorted. Typos and split words are tried only
- * when the text as typed leaves a word unmatched, and no match has more errors than the best one.
- * Completes any index that is still being built.
+ * when the text as typed leaves a word unmatched. Completes any index that is still being built.
  */
 export function searchIndexes<Value>(
   indexes: SearchIndex<Value>[],
@@ -57,17 +62,18 @@ export function searchIndexes<Value>(
   const tokens = tokenizeQuery(text);
 
   let matches = matchTokens(indexes, tokens, false);
-  if (!findBestMatch(matches)?.hasEveryWord) {
+  if (findBestMatch(matches)?.missingWordCount !== 0) {
     matches = matchTokens(indexes, tokens, true).concat(
       ...listJoinedVariants(tokens).map((variant) => matchTokens(indexes, variant, false)),
     );
   }
 
-  const maxErrorCount = findBestMatch(matches)?.errorCount ?? 0;
+  const bestMatch = findBestMatch(matches);
+  if (!bestMatch) return [];
   const matchByValue = new Map<Value, SearchMatch<Value>>();
   for (const match of matches) {
-    const bestScore = matchByValue.get(match.value)?.score ?? -Infinity;
-    if (match.errorCount <= maxErrorCount && match.score > bestScore) {
+    const previousScore = matchByValue.get(match.value)?.score ?? -Infinity;
+    if (isRelevant(match, bestMatch) && match.score > previousScore) {
       matchByValue.set(match.value, match);
     }
   }

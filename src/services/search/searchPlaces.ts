@@ -1,5 +1,5 @@
 import type { Language } from '@/models/language';
-import type { RecentSearch, SavedPlace } from '@/models/place';
+import type { PlaceKind, RecentSearch, SavedPlace } from '@/models/place';
 import { listPois } from '@/services/pois/pois';
 import { listStations } from '@/services/transit/stations';
 import { runInSlices, yieldToEventLoop } from '@/utils/runInSlices';
@@ -19,6 +19,10 @@ import { searchIndexes } from './searchIndexes';
 export const SEARCH_FILTERS = ['all', 'station', 'poi', 'address'] as const;
 
 export type SearchFilter = (typeof SEARCH_FILTERS)[number];
+
+export function matchesFilter(kind: PlaceKind, filter: SearchFilter): boolean {
+  return filter === 'all' || filter === kind;
+}
 
 /** Each array is indexed once: pass the same one until its content changes. */
 export interface UserPlaces {
@@ -77,7 +81,7 @@ export function searchPlaces(query: string, options: PlaceSearchOptions): PlaceS
   let hiddenStationCount = 0;
   for (const match of searchIndexes(indexes, query)) {
     const { placeKind, groupKind, isOuterStation } = match.value;
-    if (filter !== 'all' && filter !== placeKind) continue;
+    if (!matchesFilter(placeKind, filter)) continue;
     if (!isCityCenterOnly || !isOuterStation) visibleMatches.push(match);
     else if (groupKind === 'station') hiddenStationCount++;
   }

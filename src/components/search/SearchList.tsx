@@ -1,0 +1,97 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/common/Icon';
+import { ListCell } from '@/components/common/ListCell';
+import { ListRow } from '@/components/common/ListRow';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { PlaceRow } from '@/components/place/PlaceRow';
+import { spacing } from '@/constants/theme';
+import type { Place } from '@/models/place';
+import { tokenizeQuery } from '@/services/search/parseQuery';
+import { MatchedText } from './MatchedText';
+import { flattenSections, type SearchListItem, type SearchSection } from './searchSections';
+
+interface SearchListProps {
+  query: string;
+  sections: SearchSection[];
+  header: ReactElement;
+  emptyState?: ReactElement;
+  onSelect: (place: Place) => void;
+}
+
+/** Grouped places. A new `query` scrolls to the top and collapses the sections. */
+export function SearchList({
+  query,
+  sections,
+  header,
+  emptyState,
+  onSelect,
+}: SearchListProps): ReactElement {
+  const { t } = useTranslation('search');
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<SearchListItem>>(null);
+  const queryTokens = useMemo(() => tokenizeQuery(query), [query]);
+  const [expansion, setExpansion] = useState({ query, titles: [] as string[] });
+  const expandedTitles = expansion.query === query ? expansion.titles : [];
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderItem({ item }: { item: SearchListItem }): ReactElement {
+    const { title, titleTrailing, status } = item.section;
+    switch (item.type) {
+      case 'header':
+        return (
+          <>
+            <SectionTitle title={title} trailing={titleTrailing} />
+            {status}
+          </>
+        );
+      case 'row':
+        return (
+          <ListCell isFirst={item.isFirst} isLast={item.isLast}>
+            <PlaceRow
+              {...item.row}
+              renderTitle={(text) => <MatchedText text={text} queryTokens={queryTokens} />}
+              onPress={() => onSelect(item.row.place)}
+            />
+          </ListCell>
+        );
+      case 'expander':
+        return (
+          <ListCell isFirst={false} isLast>
+            <ListRow
+              title={t('showMore')}
+              titleColor="accentText"
+              aria-label={t('showMoreOf', { section: title })}
+              accessory={<Icon name="chevron-down" size={18} color="accentText" />}
+              onPress={() => setExpansion({ query, titles: [...expandedTitles, title] })}
+            />
+          </ListCell>
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={flattenSections(sections, expandedTitles)}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={{
+        paddingHorizontal: spacing.md,
+        paddingBottom: insets.bottom + spacing.lg,
+      }}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { Language } from '@/models/language';
+import type { Place } from '@/models/place';
+import { listPois, toPoiPlace } from '@/services/pois/pois';
+import { listStations, toStationPlace } from '@/services/transit/stations';
+import { createLazyGetter } from '@/utils/createLazyGetter';
+
+const SUGGESTION_COUNT = 20;
+
+const listStationsByTraffic = createLazyGetter(() =>
+  [...listStations()].sort((a, b) => b.dailyDepartureCount - a.dailyDepartureCount),
+);
+
+export function listBusiestStations(isCityCenterOnly: boolean): Place[] {
+  return listStationsByTraffic()
+    .filter((station) => station.isCityCenter || !isCityCenterOnly)
+    .slice(0, SUGGESTION_COUNT)
+    .map(toStationPlace);
+}
+
+export function listTopSights(language: Language): Place[] {
+  return listPois()
+    .filter((poi) => poi.category !== 'transport')
+    .slice(0, SUGGESTION_COUNT)
+    .map((poi) => toPoiPlace(poi, language));
+}
