@@ -1,0 +1,62 @@
+/** Decides which tiles the archive holds, and in which order. */
+import { PARIS_CENTER } from '@/services/geo/distance';
+import { projectCoordinate } from '@/services/geo/mercator';
+import { formatTileKey, type TileAddress } from '@/services/tiles/tileArchive';
+
+import { computeDistance, padBox, type Box } from './geometry';
+
+/** The highest zoom at which the source covers the whole region. */
+export const MAX_REGION_ZOOM = 12;
+
+/** Half a phone's height, so that a camera at the edge of the region shows land all round. */
+const BORDER_TILE_COUNT = 2;
+
+export function getTileBox({ z, x, y }: TileAddress): Box {
+  const size = 2 ** -z;
+  return { minX: x * size, minY: y * size, maxX: (x + 1) * size, maxY: (y + 1) * size };
+}
+
+export function getParentTile({ z, x, y }: TileAddress): TileAddress {
+  return { z: z - 1, x: x >> 1, y: y >> 1 };
+}
+
+/** Adds a margin of one tile, because a terminus (Dreux) lies just outside the source. */
+export function getCameraBounds(regionBox: Box): Box {
+  return padBox(regionBox, 2 ** -MAX_REGION_ZOOM);
+}
+
+function listTilesInBox(box: Box, z: number): TileAddress[] {
+  const tiles: TileAddress[] = [];
+  for (let x = Math.floor(box.minX * 2 ** z); x < box.maxX * 2 ** z; x += 1) {
+    for (let y = Math.floor(box.minY * 2 ** z); y < box.maxY * 2 ** z; y += 1) {
+      tiles.push({ z, x, y });
+    }
+  }
+  return tiles;
+}
+
+/** Adds the siblings of each tile, so that no parent shows through beside its own children. */
+function addSiblingTiles(tiles: readonly TileAddress[]): TileAddress[] {
+  const siblings = tiles.flatMap((tile) => listTilesInBox(getTileBox(getParentTile(tile)), tile.z));
+  return [...new Map(siblings.map((tile) => [formatTileKey(tile), tile])).values()];
+}
+
+function computeDistanceToCenter({ z, x, y }: TileAddress): number {
+  const tileCenter = { x: (x + 0.5) / 2 ** z, y: (y + 0.5) / 2 ** z };
+  return computeDistance(tileCenter, projectCoordinate(PARIS_CENTER));
+}
+
+/** Lists the tiles to render at `zoom`, central Paris first. */
+export function listOutputTiles(
+  zoom: number,
+  regionBox: Box,
+  sourceTiles: readonly TileAddress[],
+): TileAddress[] {
+  const tiles =
+    zoom <= MAX_REGION_ZOOM
+      ? listTilesInBox(padBox(regionBox, BORDER_TILE_COUNT / 2 ** zoom), zoom)
+      : addSiblingTiles(sourceTiles);
+  return tiles.sort(
+    (first, second) => computeDistanceToCenter(first) - computeDistanceToCenter(second),
+  );
+}

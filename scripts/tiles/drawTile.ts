@@ -1,0 +1,103 @@
+/** Draws one tile as an SVG document whose user unit is the point. */
+import type RBush from 'rbush';
+
+import { getWorldSize, TILE_SIZE_POINTS } from '@/services/geo/mercator';
+import { TILE_SIZE_PIXELS, type TileAddress } from '@/services/tiles/tileArchive';
+import { groupItems } from '@/utils/groupItems';
+
+import { getTileBox } from './coverage';
+import type { Footprint } from './footprints';
+import type { Point } from './geometry';
+import type { PlacedGlyph } from './labels/LabelLayout';
+import { GROUND_STYLES, WAY_STYLES, type LayerStyle } from './layerStyles';
+import type { TileColors } from './tileColors';
+import type { VectorSource } from './VectorSource';
+
+export interface TileContent {
+  source: VectorSource;
+  footprintIndex: RBush<Footprint>;
+  glyphs: readonly PlacedGlyph[];
+}
+
+const MIN_FOOTPRINT_ZOOM = 13;
+const HALO_WIDTH = 1.1;
+
+function formatPoint({ x, y }: Point, address: TileAddress, scale: number): string {
+  const round = (value: number): number => Math.round(value * 100) / 100;
+  return `${round(x * scale - address.x * TILE_SIZE_POINTS)} ${round(y * scale - address.y * TILE_SIZE_POINTS)}`;
+}
+
+function formatPathData(shapes: readonly { parts: Point[][] }[], address: TileAddress): string {
+  const scale = getWorldSize(address.z);
+  return shapes
+    .flatMap((shape) => shape.parts)
+    .map((part) => `M${part.map((point) => formatPoint(point, address, scale)).join(' ')}`)
+    .join('');
+}
+
+function drawLayers(
+  styles: readonly LayerStyle[],
+  source: VectorSource,
+  address: TileAddress,
+  colors: TileColors,
+): string[] {
+  const layerNames = [...new Set(styles.map((style) => style.layerName))];
+  const featuresByLayer = new Map(
+    layerNames.map((name) => [name, source.readFeatures(address, name)]),
+  );
+  return styles.flatMap(({ layerName, filter, color, widths }) => {
+    if (widths && !widths[address.z]) return [];
+    const pathData = formatPathData(featuresByLayer.get(layerName)!.filter(filter), address);
+    const paint = widths
+      ? `fill="none" stroke="${colors[color]}" stroke-width="${widths[address.z]}"`
+      : `fill="${colors[color]}"`;
+    return `<path ${paint} d="${pathData}"/>`;
+  });
+}
+
+function drawFootprints(
+  index: RBush<Footprint>,
+  address: TileAddress,
+  colors: TileColors,
+): string[] {
+  if (address.z < MIN_FOOTPRINT_ZOOM) return [];
+  const groups = groupItems(index.search(getTileBox(address)), (footprint) => footprint.color);
+  return (['building', 'landmark'] as const).map(
+    (color) =>
+      `<path fill="${colors[color]}" d="${formatPathData(groups.get(color) ?? [], address)}"/>`,
+  );
+}
+
+/** Every halo comes before every glyph, so that no halo erases part of a neighboring glyph. */
+function drawGlyphs(
+  glyphs: readonly PlacedGlyph[],
+  address: TileAddress,
+  colors: TileColors,
+): string[] {
+  const halos: string[] = [];
+  const fills: string[] = [];
+  for (const glyph of glyphs) {
+    const { outline, style } = glyph;
+    const scale = style.fontSize / outline.unitsPerEm;
+    const degrees = ((glyph.angle * 180) / Math.PI).toFixed(1);
+    const transform = `translate(${formatPoint(glyph, address, 1)}) rotate(${degrees}) scale(${scale} ${-scale})`;
+    const shape = `transform="${transform}" d="${outline.pathData}"`;
+    const haloPaint = `stroke="${colors[style.haloColor]}" stroke-width="${(2 * HALO_WIDTH) / scale}"`;
+    halos.push(`<path fill="none" ${haloPaint} ${shape}/>`);
+    fills.push(`<path fill="${colors[style.color]}" ${shape}/>`);
+  }
+  return [...halos, ...fills];
+}
+
+export function drawTile(address: TileAddress, content: TileContent, colors: TileColors): string {
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PIXELS}" height="${TILE_SIZE_PIXELS}"`,
+    ` viewBox="0 0 ${TILE_SIZE_POINTS} ${TILE_SIZE_POINTS}" stroke-linecap="round" stroke-linejoin="round">`,
+    `<rect width="100%" height="100%" fill="${colors.land}"/>`,
+    ...drawLayers(GROUND_STYLES, content.source, address, colors),
+    ...drawFootprints(content.footprintIndex, address, colors),
+    ...drawLayers(WAY_STYLES, content.source, address, colors),
+    ...drawGlyphs(content.glyphs, address, colors),
+    '</svg>',
+  ].join('');
+}

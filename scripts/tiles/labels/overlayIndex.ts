@@ -1,0 +1,29 @@
+import RBush from 'rbush';
+
+import type { Coordinate } from '@/models/geo';
+import { getWorldSize, projectCoordinate } from '@/services/geo/mercator';
+
+import { createCenteredBox, measureLine, scalePoint, type Box, type Point } from '../geometry';
+
+/** What the app draws over the tiles. */
+export interface Overlay {
+  markers: readonly Coordinate[];
+  tracks: readonly Coordinate[][];
+}
+
+const MARKER_SIZE = 15;
+const TRACK_WIDTH = 3;
+
+/** Indexes the area that `overlay` covers at `zoom`, in points, so that labels can avoid it. */
+export function indexOverlay({ markers, tracks }: Overlay, zoom: number): RBush<Box> {
+  const toPoint = (coordinate: Coordinate): Point =>
+    scalePoint(projectCoordinate(coordinate), getWorldSize(zoom));
+  const boxes = markers.map((marker) => createCenteredBox(toPoint(marker), MARKER_SIZE));
+  for (const track of tracks) {
+    const line = measureLine(track.map(toPoint));
+    for (let distance = TRACK_WIDTH; distance < line.length; distance += TRACK_WIDTH) {
+      boxes.push(createCenteredBox(line.getPointAt(distance), TRACK_WIDTH));
+    }
+  }
+  return new RBush<Box>().load(boxes);
+}

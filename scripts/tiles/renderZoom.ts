@@ -1,0 +1,47 @@
+import { availableParallelism } from 'node:os';
+
+import type { ColorScheme } from '@/models/settings';
+import type { TileAddress } from '@/services/tiles/tileArchive';
+
+import type { RenderedTile } from '../common/writeTileArchive';
+import { createTileEncoder } from './createTileEncoder';
+import { drawTile, type TileContent } from './drawTile';
+import type { Box } from './geometry';
+import { layOutLabels, type LabelInputs } from './labels/layOutLabels';
+import { tileColors, type TileColors } from './tileColors';
+
+export type MapInputs = LabelInputs & Omit<TileContent, 'glyphs'>;
+
+export interface RenderedZoom {
+  zoom: number;
+  tiles: Record<ColorScheme, RenderedTile[]>;
+  placeBoxes: Box[];
+}
+
+/** Renders `addresses`, all of one `zoom`, in both themes and with the same labels. */
+export async function renderZoom(
+  inputs: MapInputs,
+  zoom: number,
+  addresses: readonly TileAddress[],
+): Promise<RenderedZoom> {
+  const { layout, placeBoxes } = layOutLabels(inputs, zoom, addresses);
+
+  async function renderTheme(colors: TileColors): Promise<RenderedTile[]> {
+    const encodeTile = createTileEncoder(colors);
+    const tiles: RenderedTile[] = [];
+    // The workers share one iterator, and sharp runs their images on its thread pool.
+    const pendingEntries = addresses.entries();
+    const runWorker = async (): Promise<void> => {
+      for (const [index, address] of pendingEntries) {
+        const content = { ...inputs, glyphs: layout.listTileGlyphs(address) };
+        tiles[index] = { ...address, image: await encodeTile(drawTile(address, content, colors)) };
+      }
+    };
+    await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
+    return tiles;
+  }
+
+  const light = await renderTheme(tileColors.light);
+  const dark = await renderTheme(tileColors.dark);
+  return { zoom, tiles: { light, dark }, placeBoxes };
+}
