@@ -1,6 +1,7 @@
 import { bundledArchives } from '@/services/tiles/bundledArchives';
 import { CACHE_DIRECTORY } from '@/services/tiles/TileCache';
 import type { TileServices } from '@/services/tiles/TileServices';
+import { addTestArchive } from '../support/tiles';
 import { FakeTileStorage } from './fakeTileStorage';
 
 /** Reports every bundled tile as present, so that no extraction runs in the background of a test. */
@@ -18,4 +19,11 @@ export function createFakeTileServices(overrides: Partial<TileServices> = {}): T
     downloadTile: null,
     ...overrides,
   };
+}
+
+/** An empty disk, and a small archive to extract in place of the light street tiles. */
+export function createFirstLaunchTileServices() {
+  const storage = new FakeTileStorage();
+  const archives = { ...bundledArchives, 'street-light': addTestArchive(storage, 2) };
+  return { archives, storage, downloadTile: null } satisfies TileServices;
 }
