@@ -5,9 +5,19 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { prepareRouting } from '@/services/routing/planRoutes';
+import { prepareSearch } from '@/services/search/searchPlaces';
 import { useConnectivityStore, useStorageStore } from './useStores';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+/** Leaves the first frames to the map. */
+const INDEX_BUILD_DELAY_MS = 600;
+
+async function buildIndexes(): Promise<void> {
+  await prepareSearch();
+  await prepareRouting();
+}
 
 /** Loads the fonts and the user's data behind the splash screen. Returns true once both settle. */
 export function useLaunch(): boolean {
@@ -24,7 +34,10 @@ export function useLaunch(): boolean {
   useEffect(() => watchConnection(), [watchConnection]);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
+    if (!isReady) return;
+    SplashScreen.hide();
+    const timer = setTimeout(buildIndexes, INDEX_BUILD_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isReady]);
 
   return isReady;

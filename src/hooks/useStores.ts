@@ -21,3 +21,4 @@ export const useStorageStore = createStoreHook('storage');
 export const useToastStore = createStoreHook('toast');
 export const useSearchStore = createStoreHook('search');
 export const useTileStore = createStoreHook('tile');
+export const useQuizStore = createStoreHook('quiz');

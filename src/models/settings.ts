@@ -1,4 +1,5 @@
 import type { Language } from './language';
+import type { RouteRestrictions } from './route';
 
 export const DISPLAY_MODES = ['street', 'street_metro', 'diagram'] as const;
 
@@ -6,12 +7,11 @@ export type DisplayMode = (typeof DISPLAY_MODES)[number];
 
 export type ColorScheme = 'light' | 'dark';
 
-export interface Settings {
+export interface Settings extends RouteRestrictions {
   displayMode: DisplayMode;
   bestQuizScore: number;
   theme: ColorScheme | 'system';
   language: Language | 'system';
-  isAccessibleOnly: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -19,5 +19,6 @@ export const DEFAULT_SETTINGS: Settings = {
   bestQuizScore: 0,
   theme: 'system',
   language: 'system',
+  avoidedLineIds: [],
   isAccessibleOnly: false,
 };

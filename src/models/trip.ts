@@ -1,8 +1,9 @@
-import type { RouteRequest } from './route';
+import type { Place } from './place';
 
 /** What the user asked for and chose. Routes are recomputed from it, never stored. */
 export interface Trip {
-  request: RouteRequest;
+  origin: Place;
+  destination: Place;
   /** Index of the selected route in the plan. */
   optionIndex: number;
   /** ISO 8601. */

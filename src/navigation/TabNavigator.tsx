@@ -7,8 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useIsLaunchedMidTrip } from '@/hooks/useIsLaunchedMidTrip';
 import { FavoritesScreen } from '@/screens/FavoritesScreen';
 import { MapScreen } from '@/screens/MapScreen';
+import { QuizScreen } from '@/screens/QuizScreen';
+import { RouteNavigator } from './RouteNavigator';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -47,6 +50,7 @@ function createTabOptions(
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isMidTrip = useIsLaunchedMidTrip();
   return (
     <Tab.Navigator
       // react-native-maps loses its overlays on Android when its screen is detached.
@@ -64,9 +68,20 @@ export function TabNavigator(): ReactElement {
         options={createTabOptions(t('tabs.map'), 'map')}
       />
       <Tab.Screen
+        name="Route"
+        component={RouteNavigator}
+        options={createTabOptions(t('tabs.route'), 'git-compare')}
+        initialParams={isMidTrip ? { screen: 'RouteResult', initial: false } : undefined}
+      />
+      <Tab.Screen
         name="Favorites"
         component={FavoritesScreen}
         options={createTabOptions(t('tabs.favorites'), 'star')}
+      />
+      <Tab.Screen
+        name="Quiz"
+        component={QuizScreen}
+        options={createTabOptions(t('tabs.quiz'), 'help-circle')}
       />
     </Tab.Navigator>
   );

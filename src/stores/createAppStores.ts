@@ -13,6 +13,7 @@ import { createStorageStore, type StorageState } from './storageStore';
 import type { StoreDependencies } from './StoreDependencies';
 import { createSearchStore, type SearchState } from './searchStore';
 import { createTileStore, type TileState } from './tileStore';
+import { createQuizStore, type QuizState } from './quizStore';
 import { createToastStore, type ToastState } from './toastStore';
 
 export interface AppStates {
@@ -25,6 +26,7 @@ export interface AppStates {
   storage: StorageState;
   search: SearchState;
   tile: TileState;
+  quiz: QuizState;
   toast: ToastState;
 }
 
@@ -62,20 +64,29 @@ export function createAppStores(services: AppServices, i18n: I18n): AppStores {
     stores.settings.setState(userData.settings);
     stores.favorites.setState({ favorites: userData.favorites });
     stores.recentSearches.setState({ recentSearches: userData.recentSearches });
+    stores.quiz.getState().loadSession(userData.quizSession);
     if (userData.lastTrip) stores.route.getState().loadTrip(userData.lastTrip);
   }
 
+  const settings = createSettingsStore(dependencies);
   const stores: AppStores = {
     connectivity: createConnectivityStore(services.connectivitySource),
     favorites: createFavoritesStore(dependencies),
     map: createMapStore(),
     recentSearches: createRecentSearchesStore(dependencies),
     route: createRouteStore(dependencies),
-    settings: createSettingsStore(dependencies),
+    settings,
     storage: createStorageStore(database, applyUserData),
     search: createSearchStore(),
     tile: createTileStore(services.tiles, services.getCurrentTime),
+    quiz: createQuizStore(dependencies, settings),
     toast: createToastStore(),
   };
+
+  // The map must not keep showing a route that Route Result no longer describes.
+  stores.route.subscribe(({ trip }, previousState) => {
+    const { overlay, clearOverlay } = stores.map.getState();
+    if (trip !== previousState.trip && overlay?.type === 'route') clearOverlay();
+  });
   return stores;
 }

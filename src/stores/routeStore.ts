@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Place } from '@/models/place';
-import type { RouteRequest } from '@/models/route';
 import type { Trip } from '@/models/trip';
 import { deleteLastTrip, writeLastTrip } from '@/services/database/lastTripTable';
 import type { StoreDependencies } from './StoreDependencies';
@@ -8,20 +7,18 @@ import type { StoreDependencies } from './StoreDependencies';
 export type RouteEndpoint = 'origin' | 'destination';
 
 export interface RouteState {
-  /** The planner's inputs. */
+  /** The planner's two fields. */
   origin: Place | null;
   destination: Place | null;
-  avoidedLineIds: string[];
   /** The trip that Route Result shows. It survives a restart. */
   trip: Trip | null;
   setEndpoint: (endpoint: RouteEndpoint, place: Place) => void;
   swapEndpoints: () => void;
-  setAvoidedLineIds: (lineIds: string[]) => void;
   /** Makes `trip` current and fills the planner from it, without storing it. */
   loadTrip: (trip: Trip) => void;
-  startTrip: (request: RouteRequest) => Promise<void>;
+  startTrip: (origin: Place, destination: Place) => Promise<void>;
   selectOption: (optionIndex: number) => Promise<void>;
-  /** Empties both endpoints and deletes the stored trip. */
+  /** Empties both fields and deletes the stored trip. */
   clearTrip: () => Promise<void>;
 }
 
@@ -34,25 +31,20 @@ export function createRouteStore({
     /** Routing never depends on the database: the trip is shown even if storing it fails. */
     async function storeCurrentTrip(): Promise<void> {
       const { trip } = get();
-      if (trip && isStorageReady())
-        await saveChange((connection) => writeLastTrip(connection, trip));
+      if (!trip || !isStorageReady()) return;
+      await saveChange((connection) => writeLastTrip(connection, trip));
     }
 
     return {
       origin: null,
       destination: null,
-      avoidedLineIds: [],
       trip: null,
       setEndpoint: (endpoint, place) => set({ [endpoint]: place }),
       swapEndpoints: () => set({ origin: get().destination, destination: get().origin }),
-      setAvoidedLineIds: (avoidedLineIds) => set({ avoidedLineIds }),
-      loadTrip(trip) {
-        const { origin, destination, avoidedLineIds } = trip.request;
-        set({ trip, origin, destination, avoidedLineIds });
-      },
-      startTrip(request) {
+      loadTrip: (trip) => set({ trip, origin: trip.origin, destination: trip.destination }),
+      startTrip(origin, destination) {
         const plannedAt = services.getCurrentTime().toISOString();
-        get().loadTrip({ request, optionIndex: 0, plannedAt });
+        get().loadTrip({ origin, destination, optionIndex: 0, plannedAt });
         return storeCurrentTrip();
       },
       selectOption(optionIndex) {

@@ -4,7 +4,8 @@ import { writeSettings } from '@/services/database/settingsTable';
 import type { StoreDependencies } from './StoreDependencies';
 
 export interface SettingsState extends Settings {
-  updateSettings: (changes: Partial<Settings>) => Promise<void>;
+  /** Resolves to true if `changes` took effect. */
+  updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
 }
 
 export function createSettingsStore({
@@ -15,8 +16,11 @@ export function createSettingsStore({
     ...DEFAULT_SETTINGS,
     async updateSettings(changes) {
       // Without a database the map must still change its display mode, until the next launch.
-      if (!isStorageReady()) return set(changes);
-      await saveChange(
+      if (!isStorageReady()) {
+        set(changes);
+        return true;
+      }
+      return saveChange(
         (connection) => writeSettings(connection, changes),
         () => set(changes),
       );

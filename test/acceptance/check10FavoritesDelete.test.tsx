@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, openTab, pressButton, restartApp } from '../support/launchApp';
-import {
-  createServicesWithFavorites,
-  getPoiPlace,
-  getStationPlace,
-  HOTEL,
-} from '../support/places';
+import { getPoiPlace, getStationPlace, HOTEL } from '../support/places';
+import { createServicesWithFavorites } from '../support/testServices';
 
 async function openThreeFavorites() {
   const places = [getStationPlace('Bastille'), getPoiPlace('eiffel-tower'), HOTEL];

@@ -7,6 +7,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// With this native module mocked, the real react-native-maps components render.
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+
 // Jest has no layout engine: FlashList gets a 400x900 window and 60 pt rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureWindow = () => ({ x: 0, y: 0, width: 400, height: 900 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AppServices } from '@/contexts/AppServices';
+import type { Place } from '@/models/place';
 import { selectStreetMap } from '@/native/streetMap/selectStreetMap';
 import { createFakeAddressSearch } from '../../dev/fakeAddressSearch';
 import { createSeededRandom } from '../../scripts/common/seededRandom';
@@ -7,6 +8,7 @@ import { FakeConnectivitySource } from '../fakes/fakeConnectivitySource';
 import { FakeLocationSource } from '../fakes/fakeLocationSource';
 import { createFakeTileServices } from '../fakes/fakeTileServices';
 import { TestDatabase } from '../fakes/testDatabase';
+import { launchStores } from './launchStores';
 
 const THURSDAY_AFTERNOON = '2026-12-10T14:00:00+01:00';
 
@@ -29,4 +31,11 @@ export function createTestServices({ isOnline = true, currentTime = THURSDAY_AFT
     getRandomNumber: createSeededRandom(1),
   } satisfies AppServices;
   return { ...services, database };
+}
+
+export async function createServicesWithFavorites(places: Place[], options = {}) {
+  const services = createTestServices(options);
+  const stores = await launchStores(services);
+  for (const place of places) await stores.favorites.getState().addFavorite(place);
+  return services;
 }

@@ -40,7 +40,8 @@ export const MIGRATIONS: readonly string[] = [
    );
    CREATE TABLE last_trip (
      id INTEGER PRIMARY KEY CHECK (id = 1),
-     request_json TEXT NOT NULL,
+     origin_json TEXT NOT NULL,
+     destination_json TEXT NOT NULL,
      option_index INTEGER NOT NULL,
      planned_at TEXT NOT NULL
    );`,

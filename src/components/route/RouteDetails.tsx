@@ -1,0 +1,65 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common/Notice';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useSettingsStore } from '@/hooks/useStores';
+import type { RouteGuidance } from '@/models/guidance';
+import type { RouteOption } from '@/models/route';
+import { computeRouteFare } from '@/services/fares/computeRouteFare';
+import { buildRouteGuidance } from '@/services/guidance/routeGuidance';
+import { hasNotableSaving, RouteOptionCard } from './RouteOptionCard';
+import { RouteTimeline } from './RouteTimeline';
+import { ServiceNotice } from './ServiceNotice';
+import { TicketGroup } from './TicketGroup';
+
+/** No source says which exits have a lift, so these hints could lead a wheelchair to stairs. */
+function removeExitHints(guidance: RouteGuidance): RouteGuidance {
+  return guidance.map(
+    (ride) => ride && { ...ride, entrance: null, exit: null, boardingPosition: null },
+  );
+}
+
+interface RouteDetailsProps {
+  options: RouteOption[];
+  route: RouteOption;
+  onSelectOption: (optionIndex: number) => void;
+}
+
+/** The option cards, then the warnings, timeline and tickets of the selected `route`. */
+export function RouteDetails({ options, route, onSelectOption }: RouteDetailsProps): ReactElement {
+  const { t } = useTranslation('route');
+  const now = useCurrentTime();
+  const isAccessibleOnly = useSettingsStore((state) => state.isAccessibleOnly);
+  const guidance = useMemo(() => buildRouteGuidance(route, now), [route, now]);
+  const fare = computeRouteFare(route);
+
+  function formatReason({ reason }: RouteOption): string {
+    // "Best route" beside a faster option would read as a contradiction.
+    return t(
+      `reasons.${reason === 'best' && options.some(hasNotableSaving) ? 'nearest_stations' : reason}`,
+    );
+  }
+
+  return (
+    <>
+      <ServiceNotice route={route} guidance={guidance} />
+      {options.map((option, optionIndex) => (
+        <RouteOptionCard
+          key={optionIndex}
+          option={option}
+          reasonText={formatReason(option)}
+          isSelected={option === route}
+          onSelect={() => onSelectOption(optionIndex)}
+        />
+      ))}
+      {fare.tickets.some((ticket) => ticket.kind === 'airport') && (
+        <Notice icon="airplane" title={t('fare.airportTitle')} message={t('fare.airportMessage')} />
+      )}
+      <RouteTimeline
+        route={route}
+        guidance={isAccessibleOnly ? removeExitHints(guidance) : guidance}
+      />
+      <TicketGroup fare={fare} />
+    </>
+  );
+}

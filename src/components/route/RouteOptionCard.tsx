@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Touchable } from '@/components/common/Touchable';
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { formatFareSummary } from '@/i18n/describeGuidance';
+import { formatDuration, formatLineName } from '@/i18n/format';
+import type { RouteOption } from '@/models/route';
+import { computeRouteFare } from '@/services/fares/computeRouteFare';
+import { getLine } from '@/services/transit/lines';
+import { Hint } from './Hint';
+import { LegSequence } from './LegSequence';
+
+const MIN_NOTABLE_SAVING_MINUTES = 3;
+
+export function hasNotableSaving(option: RouteOption): boolean {
+  return option.savedMinutes >= MIN_NOTABLE_SAVING_MINUTES;
+}
+
+interface RouteOptionCardProps {
+  option: RouteOption;
+  reasonText: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function RouteOptionCard({
+  option,
+  reasonText,
+  isSelected,
+  onSelect,
+}: RouteOptionCardProps): ReactElement {
+  const { t, i18n } = useTranslation('route');
+  const { colors } = useTheme();
+  const fare = computeRouteFare(option);
+  const durationText = formatDuration(i18n, option.totalMinutes);
+  const transfersText = t('transfers', { count: option.transfers });
+  const savingText =
+    hasNotableSaving(option) &&
+    t('saving', { duration: formatDuration(i18n, option.savedMinutes) });
+  const fareText = isSelected && fare.tickets.length > 0 && formatFareSummary(i18n, fare);
+  const lineNames = option.legs.map(
+    ({ lineId }) => lineId && formatLineName(i18n, getLine(lineId)),
+  );
+  const borderColor = isSelected ? colors.accent : colors.surface;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[reasonText, durationText, transfersText, ...lineNames, savingText, fareText]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onSelect}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor }]}
+    >
+      <View style={styles.row}>
+        <AppText variant={isSelected ? 'title' : 'heading'}>{durationText}</AppText>
+        <AppText variant="detail" weight="semibold" color={isSelected ? 'accentText' : 'text'}>
+          {reasonText}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <LegSequence legs={option.legs} />
+        <AppText variant="detail" color="textSecondary">
+          {transfersText}
+        </AppText>
+      </View>
+      {savingText && (
+        <View style={[styles.saving, { backgroundColor: colors.successTint }]}>
+          <Hint icon="flash" color="successText" text={savingText} />
+        </View>
+      )}
+      {fareText && <Hint icon="ticket-outline" text={fareText} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 6,
+    paddingTop: spacing.sm,
+    paddingBottom: 10,
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderRadius: radii.card,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  saving: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingVertical: 3,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+  },
+});
