@@ -3,9 +3,9 @@ import type { Station } from '@/models/transit';
 import { normalizeText } from '@/services/search/normalizeText';
 import { groupItems } from '@/utils/groupItems';
 
-import { computeMean, roundToDecimals } from '../common/numbers';
-import type { Hop } from './buildHops';
 import { findLocality, type Boundary, type Locality } from './findLocality';
+import type { Rail } from './findRails';
+import { locateStationOnRails } from './locateStations';
 import { cleanName, type Corrections } from './readCorrections';
 import type { NetworkFeed } from './readNetworkFeed';
 
@@ -14,30 +14,6 @@ export interface NetworkSources {
   corrections: Corrections;
   boundaries: Boundary[];
   diagramPositions: Record<string, [x: number, y: number]>;
-}
-
-/** Rounds to about one meter. */
-export function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
-  return { lat: roundToDecimals(lat, 5), lon: roundToDecimals(lon, 5) };
-}
-
-function computeCentroid(coordinates: Coordinate[]): Coordinate {
-  return {
-    lat: computeMean(coordinates.map(({ lat }) => lat)),
-    lon: computeMean(coordinates.map(({ lon }) => lon)),
-  };
-}
-
-/**
- * Returns the feed's position moved onto the rails, or between those of an interchange's lines.
- * The feed's own is the center of an area that includes bus stops.
- */
-function computePosition(stationId: string, trackHops: Hop[]): Coordinate {
-  const trackEnds = trackHops.flatMap(({ edge, polyline }) => {
-    if (edge.fromStationId === stationId) return polyline.slice(0, 1);
-    return edge.toStationId === stationId ? polyline.slice(-1) : [];
-  });
-  return roundCoordinate(computeCentroid(trackEnds));
 }
 
 /** Returns the display name, then each other name that a search would not match by it. */
@@ -72,7 +48,7 @@ function getLocality(
 }
 
 /** Returns every station with a call on the service day, sorted by id. */
-export function buildStations(sources: NetworkSources, trackHops: Hop[]): Station[] {
+export function buildStations(sources: NetworkSources, rails: Rail[]): Station[] {
   const calls = sources.feed.lines.flatMap((line) =>
     line.trips.flatMap((trip) =>
       trip.calls.map((call) => ({ ...call, line, isDeparture: call !== trip.calls.at(-1) })),
@@ -85,7 +61,7 @@ export function buildStations(sources: NetworkSources, trackHops: Hop[]): Statio
     const lines = [...new Set(stationCalls.map((call) => call.line))];
     const stopIds = [...new Set(stationCalls.map((call) => call.stopId))];
     const [name, ...aliases] = listNames(id, stopIds, sources);
-    const position = computePosition(id, trackHops);
+    const position = locateStationOnRails(id, rails);
     const locality = getLocality(id, position, sources);
     const [diagramX, diagramY] = sources.diagramPositions[id] ?? [0, 0];
     return {

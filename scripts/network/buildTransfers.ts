@@ -2,7 +2,7 @@ import type { Station, Transfer } from '@/models/transit';
 import { groupItems } from '@/utils/groupItems';
 
 import { computeMean, roundToDecimals } from '../common/numbers';
-import type { NetworkFeed } from './readNetworkFeed';
+import { listCalledStopIds, type NetworkFeed } from './readNetworkFeed';
 
 /** The walk between two platforms of a station for which the feed publishes none. */
 export const DEFAULT_TRANSFER_MINUTES = 4;
@@ -13,10 +13,9 @@ function formatTransferKey({ stationId, toStationId, fromLineId, toLineId }: Tra
 
 /** Returns one transfer per published pair of platforms and pair of lines that use them. */
 function listPublishedTransfers({ lines, stopsById, transfers }: NetworkFeed): Transfer[] {
-  const platforms = lines.flatMap(({ id, trips }) => {
-    const stopIds = new Set(trips.flatMap((trip) => trip.calls.map((call) => call.stopId)));
-    return [...stopIds].map((stopId) => ({ ...stopsById.get(stopId)!, lineId: id }));
-  });
+  const platforms = lines.flatMap(({ id, trips }) =>
+    listCalledStopIds(trips).map((stopId) => ({ ...stopsById.get(stopId)!, lineId: id })),
+  );
   const platformsByStopId = groupItems(platforms, (platform) => platform.id);
   return transfers.flatMap(({ fromStopId, toStopId, seconds }) =>
     (platformsByStopId.get(fromStopId) ?? []).flatMap((from) =>

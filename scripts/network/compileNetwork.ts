@@ -1,11 +1,14 @@
 import type { Edge, Line, NetworkMetadata, Station, Track, Transfer } from '@/models/transit';
 
 import { buildBranches } from './buildBranches';
-import { buildHops } from './buildHops';
+import { buildEdge } from './buildEdge';
 import { buildPatterns, isDaytimeTrip } from './buildPatterns';
 import { buildStations, type NetworkSources } from './buildStations';
-import { buildTracks, selectTrackHops } from './buildTracks';
+import { buildTrack } from './buildTrack';
 import { buildTransfers } from './buildTransfers';
+import { findRails, type Rail } from './findRails';
+import { listHops } from './listHops';
+import { findStationCenters } from './locateStations';
 import type { FeedLine } from './readNetworkFeed';
 
 export interface CompiledNetwork {
@@ -38,17 +41,23 @@ function buildLine(line: FeedLine, edges: Edge[], stationsById: Map<string, Stat
 
 export function compileNetwork(sources: NetworkSources): CompiledNetwork {
   const { feed } = sources;
-  const hops = feed.lines.flatMap((line) => buildHops(line, feed));
-  const edges = hops.map((hop) => hop.edge);
-  const trackHops = selectTrackHops(hops);
-  const stations = buildStations(sources, trackHops);
+  const geometry = { centersByStationId: findStationCenters(feed), shapesById: feed.shapesById };
+  const rails: Rail[] = [];
+  const edges: Edge[] = [];
+  for (const line of feed.lines) {
+    const hops = listHops(line.trips);
+    const lineRails = findRails(hops, geometry);
+    rails.push(...lineRails);
+    edges.push(...hops.map((hop) => buildEdge(hop, lineRails)));
+  }
+  const stations = buildStations(sources, rails);
   const stationsById = new Map(stations.map((station) => [station.id, station]));
   return {
     stations,
     lines: feed.lines.map((line) => buildLine(line, edges, stationsById)),
     edges,
     transfers: buildTransfers(feed, stations),
-    tracks: buildTracks(trackHops, stationsById),
+    tracks: rails.map((rail) => buildTrack(rail, stationsById)),
     metadata: { serviceDate: feed.serviceDate },
   };
 }

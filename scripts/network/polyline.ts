@@ -5,6 +5,8 @@ import type { Coordinate } from '@/models/geo';
 import { computeDistanceMeters } from '@/services/geo/distance';
 import { projectCoordinate, unprojectPoint } from '@/services/geo/mercator';
 
+import { roundToDecimals } from '../common/numbers';
+
 /** The width of the zoom 0 tile at the latitude of Paris. */
 const METERS_PER_WORLD_UNIT = 26_370_000;
 
@@ -16,33 +18,27 @@ export interface PolylinePosition {
   offsetMeters: number;
 }
 
-function locateOnSegment(
-  polyline: Coordinate[],
-  startIndex: number,
-  target: Coordinate,
-): PolylinePosition {
-  const [start, end, point] = [polyline[startIndex], polyline[startIndex + 1], target].map(
-    projectCoordinate,
-  );
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const dotProduct = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
-  const fraction = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (deltaX ** 2 + deltaY ** 2));
-  const nearestPoint = { x: start.x + fraction * deltaX, y: start.y + fraction * deltaY };
-  const coordinate = unprojectPoint(nearestPoint);
-  return {
-    coordinate,
-    pointIndex: startIndex + fraction,
-    offsetMeters: computeDistanceMeters(coordinate, target),
-  };
-}
-
 /** Returns the position of `polyline` nearest to `target`. */
 export function locateOnPolyline(polyline: Coordinate[], target: Coordinate): PolylinePosition {
-  return polyline
-    .slice(1)
-    .map((_, startIndex) => locateOnSegment(polyline, startIndex, target))
-    .reduce((nearest, other) => (other.offsetMeters < nearest.offsetMeters ? other : nearest));
+  const points = polyline.map(projectCoordinate);
+  const { x, y } = projectCoordinate(target);
+  let nearest = { point: points[0], pointIndex: 0, distance: Infinity };
+  points.slice(1).forEach((end, startIndex) => {
+    const start = points[startIndex];
+    const deltaX = end.x - start.x;
+    const deltaY = end.y - start.y;
+    const dotProduct = (x - start.x) * deltaX + (y - start.y) * deltaY;
+    const fraction = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (deltaX ** 2 + deltaY ** 2));
+    const point = { x: start.x + fraction * deltaX, y: start.y + fraction * deltaY };
+    const distance = Math.hypot(point.x - x, point.y - y);
+    if (distance < nearest.distance)
+      nearest = { point, pointIndex: startIndex + fraction, distance };
+  });
+  return {
+    coordinate: unprojectPoint(nearest.point),
+    pointIndex: nearest.pointIndex,
+    offsetMeters: nearest.distance * METERS_PER_WORLD_UNIT,
+  };
 }
 
 export function slicePolyline(
@@ -63,6 +59,10 @@ export function measurePolyline(polyline: Coordinate[]): number[] {
   });
 }
 
+export function computeLengthMeters(polyline: Coordinate[]): number {
+  return measurePolyline(polyline).at(-1)!;
+}
+
 /** Inserts points until no segment is longer than `maxSegmentMeters`. */
 export function subdividePolyline(polyline: Coordinate[], maxSegmentMeters: number): Coordinate[] {
   return polyline.flatMap((start, index) => {
@@ -76,7 +76,25 @@ export function subdividePolyline(polyline: Coordinate[], maxSegmentMeters: numb
   });
 }
 
+/** Returns the change of heading at `corner`: 0 straight on, 180 for a reversal. */
+export function computeTurnDegrees(
+  before: Coordinate,
+  corner: Coordinate,
+  after: Coordinate,
+): number {
+  const [first, second, third] = [before, corner, after].map(projectCoordinate);
+  const turnRadians =
+    Math.atan2(third.y - second.y, third.x - second.x) -
+    Math.atan2(second.y - first.y, second.x - first.x);
+  return (Math.acos(Math.cos(turnRadians)) * 180) / Math.PI;
+}
+
 export function simplifyPolyline(polyline: Coordinate[], toleranceMeters: number): Coordinate[] {
   const tolerance = toleranceMeters / METERS_PER_WORLD_UNIT;
   return simplify(polyline.map(projectCoordinate), tolerance, true).map(unprojectPoint);
+}
+
+/** Rounds to about one meter. */
+export function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
+  return { lat: roundToDecimals(lat, 5), lon: roundToDecimals(lon, 5) };
 }

@@ -57,6 +57,11 @@ const transferSchema = z.object({
   min_transfer_time: integerField,
 });
 
+/** Returns the distinct platforms that `trips` call at. */
+export function listCalledStopIds(trips: FeedTrip[]): string[] {
+  return [...new Set(trips.flatMap((trip) => trip.calls.map((call) => call.stopId)))];
+}
+
 async function readShapes(feedPath: string, trips: FeedTrip[]): Promise<Map<string, Coordinate[]>> {
   const shapeIds = new Set(trips.flatMap((trip) => trip.shapeIds));
   const rows = await readFeedTable(feedPath, 'shapes.txt', shapePointSchema, {
@@ -73,7 +78,7 @@ async function readShapes(feedPath: string, trips: FeedTrip[]): Promise<Map<stri
 }
 
 async function readTransfers(feedPath: string, trips: FeedTrip[]): Promise<FeedTransfer[]> {
-  const stopIds = new Set(trips.flatMap((trip) => trip.calls.map((call) => call.stopId)));
+  const stopIds = new Set(listCalledStopIds(trips));
   const rows = await readFeedTable(feedPath, 'transfers.txt', transferSchema, {
     filter: (record) =>
       stopIds.has(record.from_stop_id) &&

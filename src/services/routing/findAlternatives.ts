@@ -1,5 +1,5 @@
 /** The routes offered beside the best one. */
-import type { RideLeg, RouteReason } from '@/models/route';
+import type { RouteReason } from '@/models/route';
 
 import {
   countTransfers,
@@ -20,18 +20,13 @@ const FEWER_TRANSFERS_SURCHARGE_MINUTES = 10;
 /** A rider who avoids transfers does not want them replaced by long walks. */
 const FEWER_TRANSFERS_WALK_COST_FACTOR = 1.5;
 
-function listRides({ legs }: Itinerary): RideLeg[] {
-  return legs.filter((leg) => leg.type === 'ride');
+function listLineIds({ legs }: Itinerary): string[] {
+  return legs.flatMap((leg) => leg.lineId ?? []);
 }
 
 function isVariantOf(itinerary: Itinerary, other: Itinerary): boolean {
-  const rides = listRides(itinerary);
-  const otherRides = listRides(other);
-  const hasSameField = (field: keyof RideLeg): boolean =>
-    rides.every((ride, index) => ride[field] === otherRides[index][field]);
-  if (rides.length !== otherRides.length || !hasSameField('lineId')) return false;
   return (
-    (hasSameField('fromStationId') && hasSameField('toStationId')) ||
+    listLineIds(itinerary).join() === listLineIds(other).join() &&
     other.expectedMinutes - itinerary.expectedMinutes < MIN_SAME_LINES_SAVED_MINUTES
   );
 }
@@ -49,7 +44,7 @@ export function findAlternatives(
 
   function addIfDifferent(reason: RouteReason, itinerary: Itinerary): void {
     const isUseful =
-      listRides(itinerary).length > 0 && itinerary.expectedMinutes < directWalk.expectedMinutes;
+      listLineIds(itinerary).length > 0 && itinerary.expectedMinutes < directWalk.expectedMinutes;
     const isListed = [best, ...alternatives].some(
       (other) => other && isVariantOf(itinerary, other),
     );

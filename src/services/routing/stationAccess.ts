@@ -1,22 +1,26 @@
-/** The stations at which a route from or to a place can start or end. */
 import type { Place } from '@/models/place';
+import { listLinkedStations } from '@/services/transit/links';
 import { findNearestStation, listStationsWithin } from '@/services/transit/nearestStation';
 import type { NearbyStation } from '@/services/transit/stationIndex';
 import { findStation } from '@/services/transit/stations';
 
 const MAX_OTHER_STATION_METERS = 800;
 
-/** Returns the place itself when it is a station of the bundled data, or else the nearest one. */
-function findAccessStation(place: Place): NearbyStation {
-  const station = place.kind === 'station' && place.refId ? findStation(place.refId) : undefined;
-  return station ? { station, distanceMeters: 0, walkMinutes: 0 } : findNearestStation(place);
-}
-
-/** Returns the access station first, then the others within walking distance. */
+/**
+ * Returns the stations where a route from or to `place` can start or end. The first is the place
+ * itself when it is a station, or else the nearest one. The others are within walking distance.
+ */
 export function listAccessStations(place: Place): NearbyStation[] {
-  const access = findAccessStation(place);
-  const others = listStationsWithin(place, MAX_OTHER_STATION_METERS).filter(
-    ({ station }) => station !== access.station,
-  );
-  return [access, ...others];
+  const nearbyStations = listStationsWithin(place, MAX_OTHER_STATION_METERS);
+  const station = place.kind === 'station' && place.refId ? findStation(place.refId) : undefined;
+  if (station === undefined) {
+    return nearbyStations.length > 0 ? nearbyStations : [findNearestStation(place)];
+  }
+
+  // A straight line to a linked station would only understate the link's published time.
+  const excludedStations = [station, ...listLinkedStations(station.id)];
+  return [
+    { station, distanceMeters: 0, walkMinutes: 0 },
+    ...nearbyStations.filter((nearby) => !excludedStations.includes(nearby.station)),
+  ];
 }
