@@ -11,8 +11,13 @@ export const textField = z
   .min(1)
   .overwrite((text) => text.replace(/\s+/g, ' '));
 
+/** Replaces straight quotes with typographic ones. */
+export const proseField = textField.overwrite((text) =>
+  text.replace(/'/g, '’').replace(/"([^"]*)"/g, '“$1”'),
+);
+
 /** Uses no-break spaces at French punctuation and in numbers, so that no line starts with "?". */
-export const frenchTextField = textField.overwrite((text) =>
+export const frenchProseField = proseField.overwrite((text) =>
   text.replace(/ (?=[:;?!»])|(?<=«) |(?<=\d) (?=\d{3}\b)/g, '\u00a0'),
 );
 

@@ -5,7 +5,8 @@ import { POI_CATEGORIES, type PoiCategory } from '@/models/poi';
 
 import { assertUnique } from '../common/assertUnique';
 import {
-  frenchTextField,
+  frenchProseField,
+  proseField,
   regionCoordinateSchema,
   slugField,
   textField,
@@ -25,8 +26,8 @@ const entrySchema = z.strictObject({
   /** Overrides the locality found in the boundaries. */
   locality: textField.optional(),
   aliases: z.array(textField),
-  en: z.strictObject({ name: textField, description: textField }),
-  fr: z.strictObject({ name: textField, description: frenchTextField }),
+  en: z.strictObject({ name: textField, description: proseField }),
+  fr: z.strictObject({ name: textField, description: frenchProseField }),
 });
 
 export interface PoiEntry extends z.output<typeof entrySchema> {

@@ -1,3 +1,5 @@
+export const QUESTIONS_PER_SESSION = 10;
+
 export interface QuizText {
   prompt: string;
   choices: [string, string, string, string];
@@ -9,6 +11,7 @@ export interface QuizQuestion extends QuizText {
   id: string;
   correctIndex: number;
   fr: QuizText;
+  /** A station's position. Both are null for a question without a location. */
   lat: number | null;
   lon: number | null;
 }

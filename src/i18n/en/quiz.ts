@@ -1,1 +1,46 @@
-export const quiz = {};
+export const quiz = {
+  title: 'Quiz',
+  bestScore: 'Best score',
+  scoreLabel: '{{label}}: {{score}} out of {{total}}',
+  start: {
+    heading: 'How well do you know the metro?',
+    introduction: 'Ten questions on ghost stations, curious names, art and film.',
+    noBestScore: 'Finish a round to set one',
+    lastRound: 'Last round',
+    inProgress: 'Round in progress',
+    answeredCount: '{{answered}} of {{total}} answered',
+    outdated:
+      'The questions were updated, so your unfinished round has ended. Your best score is kept.',
+    start: 'Start quiz',
+    resume: 'Resume',
+    restart: 'New round',
+  },
+  question: {
+    progress: 'Question {{number}} of {{total}}',
+    correct: 'Correct!',
+    incorrect: 'Not quite',
+    correctChoice: '{{choice}}, correct answer',
+    incorrectChoice: '{{choice}}, your answer, wrong',
+    announcement: '{{verdict}} The answer is: {{answer}}.',
+    next: 'Next question',
+    finish: 'See result',
+  },
+  result: {
+    title: 'Quiz Result',
+    score: 'Score',
+    newBest: 'New best score!',
+    review: 'Your answers',
+    playAgain: 'Play Again',
+    backToMap: 'Back to Map',
+  },
+  tiers: {
+    low: {
+      title: 'Lost at Châtelet',
+      message: 'It happens to Parisians too. The next train is due.',
+    },
+    medium: { title: 'Weekend visitor', message: 'You’re starting to find your way around.' },
+    high: { title: 'Daily commuter', message: 'You know which door stops by the exit.' },
+    veryHigh: { title: 'Stationmaster', message: 'The tunnels have few secrets left for you.' },
+    perfect: { title: 'Metro legend', message: 'End of the line, without one missed stop.' },
+  },
+} as const;

@@ -1,0 +1,58 @@
+import type { ColorScheme } from '@/models/settings';
+
+const dayColors = {
+  skyTop: '#A9D3F0',
+  skyBottom: '#FBEBD3',
+  sun: '#FFF8E3',
+  tower: '#9DB1C9',
+  roof: '#8494AC',
+  facade: '#EBDCC0',
+  window: '#A9B7C9',
+  pavement: '#D3C8B6',
+  stairwell: '#2B3140',
+  step: '#6B7185',
+  iron: '#27604A',
+  lamp: '#F0682B',
+  lampHalo: 'rgba(255, 170, 80, 0.22)',
+  entranceSign: '#F7E08A',
+  wallTile: '#FCFCFA',
+  wallJoint: '#E1E0DA',
+  wallFrieze: '#C98B3A',
+  stationSign: '#14286E',
+  platform: '#565B69',
+  platformEdge: '#F2F2F2',
+  trainBody: '#E9EDF1',
+  trainStripe: '#14A58F',
+  trainWindow: '#27344B',
+  trainOutline: '#9AA4B2',
+};
+
+const nightColors: typeof dayColors = {
+  ...dayColors,
+  skyTop: '#171D45',
+  skyBottom: '#5B4477',
+  sun: '#F4EFD8',
+  tower: '#C79A55',
+  roof: '#1F2344',
+  facade: '#32345A',
+  window: '#D9B46A',
+  pavement: '#2A2B47',
+  stairwell: '#F3D08A',
+  step: '#C49A55',
+  iron: '#5DAE8A',
+  lamp: '#FF9447',
+  wallTile: '#3A3B57',
+  wallJoint: '#2C2D45',
+  wallFrieze: '#9A6E33',
+  stationSign: '#1F3A9E',
+  platform: '#252538',
+  platformEdge: '#8F90AA',
+  trainBody: '#C3C9D8',
+  trainWindow: '#FBE3A6',
+  trainOutline: '#6F7790',
+};
+
+export const illustrationColors: Record<ColorScheme, typeof dayColors> = {
+  light: dayColors,
+  dark: nightColors,
+};
