@@ -3,7 +3,11 @@ import { AppState } from 'react-native';
 import { MAX_ONLINE_ZOOM } from '@/constants/mapStyle';
 import type { TileSet } from '@/services/tiles/TileServices';
 import type { Viewport } from '@/services/tiles/viewportCamera';
-import { listRequiredTileKeys, listVisibleTiles } from '@/services/tiles/visibleTiles';
+import {
+  getTileLevel,
+  listRequiredTileKeys,
+  listVisibleTiles,
+} from '@/services/tiles/visibleTiles';
 import { useConnectivityStore, useTileStore } from './useStores';
 import { useTileArchive } from './useTileArchive';
 
@@ -24,15 +28,21 @@ export function useBundledTileRequests(tileSet: TileSet, viewport: Viewport): vo
 }
 
 /** Downloads the street tiles of a camera at rest above the bundled zooms. */
-export function useDownloadedTileRequests(settledViewport: Viewport | null): void {
+export function useDownloadedTileRequests(settledViewport: Viewport): void {
   const { manifest } = useTileArchive('street');
   const isOnline = useConnectivityStore((state) => state.isOnline);
   const requestDownloadedTiles = useTileStore((state) => state.requestDownloadedTiles);
 
   useEffect(() => {
-    if (settledViewport === null) return;
-    const level = Math.min(Math.round(settledViewport.camera.zoom), MAX_ONLINE_ZOOM);
-    const needsDownloads = isOnline && level > manifest.maxZoom;
-    void requestDownloadedTiles(needsDownloads ? listVisibleTiles(settledViewport, level) : []);
+    const { zoom } = settledViewport.camera;
+    if (!isOnline || Math.round(zoom) <= manifest.maxZoom) {
+      void requestDownloadedTiles([]);
+      return;
+    }
+    const levels = { minZoom: manifest.maxZoom + 1, maxZoom: MAX_ONLINE_ZOOM };
+    void requestDownloadedTiles(
+      listVisibleTiles(settledViewport, getTileLevel(zoom, levels)),
+      listRequiredTileKeys(settledViewport, levels),
+    );
   }, [settledViewport, isOnline, manifest, requestDownloadedTiles]);
 }

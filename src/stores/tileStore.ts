@@ -18,7 +18,10 @@ export interface TileState {
   /** The first request for an archive starts its extraction. */
   requestBundledTiles: (name: ArchiveName, keys: readonly string[]) => Promise<void>;
   resumeExtraction: (name: ArchiveName) => Promise<void>;
-  requestDownloadedTiles: (tiles: readonly TileAddress[]) => Promise<void>;
+  requestDownloadedTiles: (
+    tiles: readonly TileAddress[],
+    nearbyKeys?: readonly string[],
+  ) => Promise<void>;
   loadCacheSize: () => Promise<void>;
   clearCache: () => Promise<void>;
 }
@@ -55,7 +58,7 @@ export function createTileStore(
       downloads: INITIAL_DOWNLOAD_STATE,
       requestBundledTiles: (name, keys) => getExtractor(name).requestTiles(keys),
       resumeExtraction: (name) => getExtractor(name).resumeExtraction(),
-      requestDownloadedTiles: (tiles) => downloadQueue.requestTiles(tiles),
+      requestDownloadedTiles: (tiles, nearbyKeys) => downloadQueue.requestTiles(tiles, nearbyKeys),
       loadCacheSize: () => downloadQueue.loadCacheSize(),
       clearCache: () => downloadQueue.clearCache(),
     };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createRef, Profiler, type ComponentType } from 'react';
 import type { Camera, MapMarker, MapPolyline, StreetMapHandle, StreetMapProps } from '@/models/map';
 import type { TileAddress } from '@/services/tiles/tileArchive';
@@ -40,8 +40,8 @@ export function mountStreetMap(
   const onRender = jest.fn();
   const ref = createRef<StreetMapHandle>();
   const emptyScene = { polylines: [], markers: [] };
-  const createElement = (props: Partial<StreetMapProps>) => (
-    <Profiler id="street-map" onRender={onRender}>
+  const createElement = (props: Partial<StreetMapProps>, key?: string) => (
+    <Profiler key={key} id="street-map" onRender={onRender}>
       <StreetMap
         ref={ref}
         initialCamera={TEST_CAMERA}
@@ -63,11 +63,12 @@ export function mountStreetMap(
     stores,
     getSettledCamera: () => callbacks.onCameraSettle.mock.lastCall![0],
     async animateCamera(camera: Camera) {
-      ref.current!.animateCamera(camera);
+      act(() => ref.current!.animateCamera(camera));
       await waitForCamera();
     },
-    async setProps(props: Partial<StreetMapProps>) {
-      screen.rerender(createElement(props));
+    /** A new `key` mounts the view again. */
+    async setProps(props: Partial<StreetMapProps>, key?: string) {
+      screen.rerender(createElement(props, key));
       await waitForCamera();
     },
   };

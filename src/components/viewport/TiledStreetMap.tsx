@@ -1,9 +1,11 @@
 import { memo, useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MarkerView } from '@/components/map/MarkerView';
 import { MIN_ZOOM } from '@/constants/mapStyle';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTileArchive } from '@/hooks/useTileArchive';
 import { useDownloadedTileRequests } from '@/hooks/useTileRequests';
+import { useViewSize } from '@/hooks/useViewSize';
 import type { Coordinate } from '@/models/geo';
 import type { MapMarker, MapPolyline, StreetMapProps } from '@/models/map';
 import { projectCoordinate, unprojectPoint, type WorldPoint } from '@/services/geo/mercator';
@@ -53,31 +55,36 @@ export function TiledStreetMap({
     animateCamera: (camera) => viewportRef.current?.animateCamera(projectCamera(camera)),
   }));
 
-  const [settledViewport, setSettledViewport] = useState<Viewport | null>(null);
-  useDownloadedTileRequests(settledViewport);
+  const { size, onLayout } = useViewSize();
+  const [settledCamera, setSettledCamera] = useState(() => projectCamera(initialCamera));
+  useDownloadedTileRequests(
+    useMemo(() => ({ camera: settledCamera, size }), [settledCamera, size]),
+  );
 
-  function handleSettle(viewport: Viewport): void {
-    setSettledViewport(viewport);
-    onCameraSettle(unprojectCamera(viewport.camera));
+  function handleSettle({ camera }: Viewport): void {
+    setSettledCamera(camera);
+    onCameraSettle(unprojectCamera(camera));
   }
 
   return (
-    <TileViewport
-      ref={viewportRef}
-      tileSet="street"
-      initialCamera={projectCamera(initialCamera)}
-      minZoom={MIN_ZOOM}
-      maxZoom={maxZoom}
-      bounds={manifest.bounds}
-      backgroundColor={mapColors.land}
-      onSettle={handleSettle}
-      onPress={(point) => onPress(unprojectPoint(point))}
-      onZoomLimit={onZoomLimit}
-    >
-      <ViewportPolylines polylines={polylines} />
-      {scene.markers.map((marker) => (
-        <SceneMarker key={marker.key} marker={marker} />
-      ))}
-    </TileViewport>
+    <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+      <TileViewport
+        ref={viewportRef}
+        tileSet="street"
+        initialCamera={settledCamera}
+        minZoom={MIN_ZOOM}
+        maxZoom={maxZoom}
+        bounds={manifest.bounds}
+        backgroundColor={mapColors.land}
+        onSettle={handleSettle}
+        onPress={(point) => onPress(unprojectPoint(point))}
+        onZoomLimit={onZoomLimit}
+      >
+        <ViewportPolylines polylines={polylines} />
+        {scene.markers.map((marker) => (
+          <SceneMarker key={marker.key} marker={marker} />
+        ))}
+      </TileViewport>
+    </View>
   );
 }

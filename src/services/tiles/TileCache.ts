@@ -40,13 +40,17 @@ export class TileCache {
     return this.journal.byteCount;
   }
 
+  hasTile(key: string): boolean {
+    return this.journal.entries.has(key);
+  }
+
   getTileUri(key: string): string {
     return this.storage.getUri(getTilePath(key));
   }
 
   /** Marks a tile as the most recently used. Returns undefined if it is not cached. */
   touchTile(key: string): CacheEntry | undefined {
-    if (!this.journal.entries.has(key)) return undefined;
+    if (!this.hasTile(key)) return undefined;
     const entry = this.storage.hasFile(getTilePath(key))
       ? this.journal.entries.get(key)
       : undefined;

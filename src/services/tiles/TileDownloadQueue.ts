@@ -42,8 +42,14 @@ export class TileDownloadQueue {
     private readonly onChange: (state: DownloadState) => void,
   ) {}
 
-  /** Replaces the previous request, whose queued tiles are dropped. Never rejects. */
-  async requestTiles(tiles: readonly TileAddress[]): Promise<void> {
+  /**
+   * Replaces the previous request, whose queued tiles are dropped. `nearbyKeys`, the tiles around
+   * and under the view, are published if they are cached but never downloaded. Never rejects.
+   */
+  async requestTiles(
+    tiles: readonly TileAddress[],
+    nearbyKeys: readonly string[] = [],
+  ): Promise<void> {
     this.requestedTiles = tiles;
     this.queuedTiles = [];
     if (tiles.length === 0) {
@@ -53,14 +59,16 @@ export class TileDownloadQueue {
     const cache = await this.getCache().catch(() => null);
     if (cache === null || tiles !== this.requestedTiles) return;
 
-    const tileUris = new Map<string, string>();
     for (const tile of tiles) {
       const key = formatTileKey(tile);
       const entry = cache.touchTile(key);
-      if (entry) tileUris.set(key, cache.getTileUri(key));
       const isFresh = entry && this.getTimeMs() - entry.downloadedAtMs < MAX_TILE_AGE_MS;
       if (!isFresh && !this.activeKeys.has(key)) this.queuedTiles.push(tile);
     }
+    const cachedKeys = [...tiles.map(formatTileKey), ...nearbyKeys].filter((key) =>
+      cache.hasTile(key),
+    );
+    const tileUris = new Map(cachedKeys.map((key) => [key, cache.getTileUri(key)]));
     this.updateState({ tileUris, cacheByteCount: cache.getByteCount() });
     this.startQueuedDownloads();
   }
