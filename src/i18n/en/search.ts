@@ -27,6 +27,7 @@ export const search = {
     offline: 'Connect to search new addresses; saved and recent addresses still work.',
     unavailable: 'Address search unavailable, try again.',
     loading: 'Searching addresses…',
+    nearestNumber: 'No. {{number}} not found, nearest number shown',
     promptTitle: 'Find an address',
     prompt: 'Type at least {{count}} characters of an address in Paris or its region.',
   },

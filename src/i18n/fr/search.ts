@@ -31,6 +31,7 @@ export const search: Translation<typeof english> = {
       'Connectez-vous pour chercher une nouvelle adresse\u00a0; les adresses enregistrées et récentes restent disponibles.',
     unavailable: 'Recherche d’adresses indisponible, réessayez.',
     loading: 'Recherche d’adresses…',
+    nearestNumber: 'N°\u00a0{{number}} introuvable, numéro le plus proche',
     promptTitle: 'Trouver une adresse',
     prompt: 'Saisissez au moins {{count}} caractères d’une adresse en Île-de-France.',
   },

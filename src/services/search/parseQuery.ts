@@ -28,8 +28,15 @@ const QUALIFIERS = new Set(
 const MAX_QUERY_LENGTH = 200;
 const MAX_QUERY_WORD_COUNT = 12;
 
+/** "C.D.G." */
+const DOTTED_INITIALS = /\b[a-z](?:\.[a-z]){2,}\b/gi;
+
 export function tokenizeQuery(text: string): Token[] {
-  return tokenizeText(text.trim().slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORD_COUNT);
+  const cleanText = text
+    .trim()
+    .slice(0, MAX_QUERY_LENGTH)
+    .replace(DOTTED_INITIALS, (initials) => initials.replace(/\./g, ''));
+  return tokenizeText(cleanText).slice(0, MAX_QUERY_WORD_COUNT);
 }
 
 function getWordRole({ text }: Token): WordRole {

@@ -2,6 +2,7 @@
 import type { MatchesByName, TokenMatch } from './matchToken';
 import type { Query, QueryWord, WordRole } from './parseQuery';
 import type { IndexedName } from './searchIndex';
+import type { Token } from './tokenizeText';
 
 export interface SearchMatch<Value> {
   value: Value;
@@ -24,6 +25,8 @@ const PREFIX_COST = 0.3;
 const TYPO_COST = 3;
 const WORD_ORDER_COST = 0.5;
 const CONTEXT_WORD_COST = 1;
+/** Outweighs a complete name: "opera g" is the start of Opéra Garnier, not of "opera gare". */
+const CONTEXT_PREFIX_COST = 5.5;
 const IGNORED_WORD_COSTS: Record<WordRole, number> = { filler: 1.2, qualifier: 6, keyword: 8 };
 const IGNORED_KEYWORD_ERROR_COUNT = 2;
 
@@ -43,10 +46,11 @@ function selectMatch(matches: TokenMatch[], usedMask: number): TokenMatch | unde
   return best;
 }
 
-function isContextWord(word: QueryWord, name: IndexedName<unknown>): boolean {
-  return name.contextTokens.some(
-    (token) => token.canonical === word.canonical || token.text.startsWith(word.text),
-  );
+/** Undefined when the context lacks `word`. */
+function getContextCost(word: QueryWord, contextTokens: Token[]): number | undefined {
+  if (contextTokens.some((token) => token.canonical === word.canonical)) return CONTEXT_WORD_COST;
+  if (contextTokens.some((token) => token.text.startsWith(word.text))) return CONTEXT_PREFIX_COST;
+  return undefined;
 }
 
 /**
@@ -78,8 +82,9 @@ export function scoreName<Value>(
     }
     missingWordCount++;
     const word = query.words[index];
-    if (isContextWord(word, name)) {
-      score -= CONTEXT_WORD_COST;
+    const contextCost = getContextCost(word, name.contextTokens);
+    if (contextCost !== undefined) {
+      score -= contextCost;
       continue;
     }
     if (word.role === 'keyword') {

@@ -1,8 +1,7 @@
-import SearchableMap from 'minisearch/SearchableMap';
-
 import type { SlicedTask } from '@/utils/runInSlices';
 
 import { listNameTerms, type NameTerm } from './listNameTerms';
+import { TermDictionary } from './TermDictionary';
 import { isStopWord, type Token, tokenizeText } from './tokenizeText';
 
 export interface SearchEntry<Value> {
@@ -25,26 +24,14 @@ export interface IndexedName<Value> {
   contextTokens: Token[];
 }
 
-export interface Posting<Value> {
+interface Posting<Value> {
   name: IndexedName<Value>;
   term: NameTerm;
 }
 
-export interface PostingList<Value> {
-  text: string;
-  /** See `buildLetterMask`. */
-  letterMask: number;
-  /** The lowest among the terms of `postings`. */
-  minPrefixLength: number;
-  postings: Posting<Value>[];
-}
-
 /** An inverted index from terms to the names that have them. */
 export interface SearchIndex<Value> {
-  /** A radix tree, for exact and prefix lookups. */
-  postingListByText: SearchableMap<PostingList<Value>>;
-  /** The same lists, for the scan that finds typos. */
-  postingLists: PostingList<Value>[];
+  dictionary: TermDictionary<Posting<Value>>;
   /** Fills the index. It can run in slices, to completion, or partly in each way. */
   buildTask: SlicedTask<void>;
 }
@@ -56,25 +43,10 @@ export function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.canonical).join('');
 }
 
-/** The set of characters in `text`, hashed into 32 bits. */
-export function buildLetterMask(text: string): number {
-  let mask = 0;
-  for (let index = 0; index < text.length; index++) mask |= 1 << (text.charCodeAt(index) % 32);
-  return mask;
-}
-
-function addPosting<Value>(index: SearchIndex<Value>, posting: Posting<Value>): void {
-  const { text, minPrefixLength } = posting.term;
-  const list = index.postingListByText.fetch(text, () => {
-    const newList = { text, letterMask: buildLetterMask(text), minPrefixLength, postings: [] };
-    index.postingLists.push(newList);
-    return newList;
-  });
-  list.minPrefixLength = Math.min(list.minPrefixLength, minPrefixLength);
-  list.postings.push(posting);
-}
-
-function addEntry<Value>(index: SearchIndex<Value>, entry: SearchEntry<Value>): void {
+function addEntry<Value>(
+  dictionary: TermDictionary<Posting<Value>>,
+  entry: SearchEntry<Value>,
+): void {
   const contextTokens = tokenizeText(entry.context).filter(
     (token) => token.text.length === 1 || !isStopWord(token.text),
   );
@@ -85,7 +57,9 @@ function addEntry<Value>(index: SearchIndex<Value>, entry: SearchEntry<Value>): 
       0,
     );
     const name = { entry, priority, joinedText: joinTokens(tokens), keywordMask, contextTokens };
-    for (const term of listNameTerms(tokens)) addPosting(index, { name, term });
+    for (const term of listNameTerms(tokens)) {
+      dictionary.addPosting(term.text, term.minPrefixLength, { name, term });
+    }
   }
 }
 
@@ -93,16 +67,12 @@ function addEntry<Value>(index: SearchIndex<Value>, entry: SearchEntry<Value>): 
 export function createSearchIndex<Value>(
   entries: Iterable<SearchEntry<Value>>,
 ): SearchIndex<Value> {
+  const dictionary = new TermDictionary<Posting<Value>>();
   function* addEntries(): SlicedTask<void> {
     for (const entry of entries) {
-      addEntry(index, entry);
+      addEntry(dictionary, entry);
       yield;
     }
   }
-  const index: SearchIndex<Value> = {
-    postingListByText: new SearchableMap(),
-    postingLists: [],
-    buildTask: addEntries(),
-  };
-  return index;
+  return { dictionary, buildTask: addEntries() };
 }

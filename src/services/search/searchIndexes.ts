@@ -4,7 +4,7 @@ import { matchToken } from './matchToken';
 import { parseQuery, tokenizeQuery } from './parseQuery';
 import { scoreName, type SearchMatch } from './scoreName';
 import type { IndexedName, SearchIndex } from './searchIndex';
-import type { Token } from './tokenizeText';
+import { isStopWord, type Token } from './tokenizeText';
 
 function matchTokens<Value>(
   indexes: SearchIndex<Value>[],
@@ -32,11 +32,18 @@ function matchTokens<Value>(
   return matches;
 }
 
-/** Each way to join two adjacent tokens, for a word typed in two parts: "mont parnasse". */
-function listJoinedVariants(tokens: Token[]): Token[][] {
-  return tokens.slice(1).map((token, index) => {
-    const text = tokens[index].text + token.text;
-    return [...tokens.slice(0, index), { text, canonical: text }, ...tokens.slice(index + 2)];
+/**
+ * Each repair that joins a word typed in two parts ("mont parnasse"), or drops a word that is too
+ * short for typo matching ("gare di nord").
+ */
+function listRepairs(tokens: Token[]): Token[][] {
+  return tokens.slice(0, -1).flatMap((token, index) => {
+    const before = tokens.slice(0, index);
+    const [next, ...after] = tokens.slice(index + 1);
+    const text = token.text + next.text;
+    const joined = [...before, { text, canonical: text }, ...after];
+    const isDroppable = /^[a-z]{1,2}$/.test(token.canonical) && !isStopWord(token.text);
+    return isDroppable ? [joined, [...before, next, ...after]] : [joined];
   });
 }
 
@@ -64,7 +71,7 @@ export function searchIndexes<Value>(
   let matches = matchTokens(indexes, tokens, false);
   if (findBestMatch(matches)?.missingWordCount !== 0) {
     matches = matchTokens(indexes, tokens, true).concat(
-      ...listJoinedVariants(tokens).map((variant) => matchTokens(indexes, variant, false)),
+      ...listRepairs(tokens).map((repair) => matchTokens(indexes, repair, false)),
     );
   }
 
