@@ -24,7 +24,8 @@ const MIN_CITY_ZOOM = 12;
 const REGIONAL_DRAWING_ORDER: TransitMode[] = ['shuttle', 'tram', 'metro', 'train', 'rer'];
 
 /** The following lengths are in points. */
-const SIMPLIFICATION_TOLERANCE = 0.2;
+const SIMPLIFICATION_TOLERANCE = 0.3;
+const MIN_SECTION_LENGTH = 1200;
 const BADGE_INTERVAL = 44;
 const BADGE_CLEARANCE = 11;
 
@@ -33,6 +34,19 @@ function encodePoints(points: Point[]): string {
     points.map(({ x, y }) => [x, y]),
     OVERLAY_PRECISION,
   );
+}
+
+/** Cuts a long path at stations, so that a view decodes and draws only the sections near it. */
+function splitPath(path: SampledPath): SampledPath[] {
+  const { samples } = path;
+  const cutIndex = samples.findIndex(
+    (sample, index) => sample.stationId && index * SAMPLE_SPACING >= MIN_SECTION_LENGTH,
+  );
+  if (cutIndex === -1 || cutIndex === samples.length - 1) return [path];
+  return [
+    { ...path, samples: samples.slice(0, cutIndex + 1) },
+    ...splitPath({ ...path, samples: samples.slice(cutIndex) }),
+  ];
 }
 
 function listBadgePoints(path: SampledPath, level: DetailLevel, sampleIndex: SampleIndex): Point[] {
@@ -69,16 +83,19 @@ function buildLevel(level: DetailLevel, { stations, lines, tracks }: OverlaySour
         connector.length > 0 ? [[index, encodePoints(connector)]] : [],
       ),
     ),
-    paths: paths.reverse().map((path) => {
-      const points = simplify(path.samples, SIMPLIFICATION_TOLERANCE, true);
-      const { minX, minY, maxX, maxY } = computeBounds(points);
-      return {
-        lineId: path.line.id,
-        bounds: [minX, minY, maxX, maxY].map(Math.round),
-        points: encodePoints(points),
-        badgePoints: encodePoints(listBadgePoints(path, level, sampleIndex)),
-      };
-    }),
+    paths: paths
+      .reverse()
+      .flatMap(splitPath)
+      .map((path) => {
+        const points = simplify(path.samples, SIMPLIFICATION_TOLERANCE, true);
+        const { minX, minY, maxX, maxY } = computeBounds(points);
+        return {
+          lineId: path.line.id,
+          bounds: [minX, minY, maxX, maxY].map(Math.round),
+          points: encodePoints(points),
+          badgePoints: encodePoints(listBadgePoints(path, level, sampleIndex)),
+        };
+      }),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Station } from '@/models/transit';
 import type { DetailLevel } from '@/services/map/detailLevels';
 import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from '@/services/map/labelText';
+import { findMinimum } from '@/utils/findMinimum';
 
 import { computeDistance, type Point } from './samplePaths';
 import { searchAround, type PlacedSample, type SampleIndex } from './separatePaths';
@@ -21,11 +22,6 @@ function computeCentroid(points: Point[]): Point {
     x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
     y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
   };
-}
-
-function findMinimum<Item>(items: Item[], computeCost: (item: Item) => number): Item {
-  const costs = items.map(computeCost);
-  return items[costs.indexOf(Math.min(...costs))];
 }
 
 /** Returns one point per line, where the lines come closest together near their `platforms`. */

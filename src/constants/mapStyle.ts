@@ -7,7 +7,8 @@ export const MIN_ZOOM = 8;
 export const MAX_OFFLINE_ZOOM = 14;
 export const MAX_ONLINE_ZOOM = 18;
 
-export const INITIAL_CAMERA: Camera = { center: { lat: 48.8555, lon: 2.3425 }, zoom: 13 };
+/** From the Eiffel Tower to Notre-Dame, on a 390 pt screen. */
+export const INITIAL_CAMERA: Camera = { center: { lat: 48.859, lon: 2.3245 }, zoom: 13 };
 
 /** A round head above a dot that marks the position. */
 export const PIN_FRAME: Frame = { left: -23, top: -58, width: 46, height: 63 };
@@ -24,6 +25,7 @@ const lightOverlayColors = {
   /** Outline of a line, which separates it from the streets and from the lines that it crosses. */
   casing: '#FFFFFF',
   stopFill: '#FFFFFF',
+  interchangeFill: '#FFFFFF',
   interchangeBorder: '#1C1C1E',
   modeFill: '#0A5BC4',
   onMode: '#FFFFFF',
@@ -46,6 +48,7 @@ export const overlayColors: Record<ColorScheme, typeof lightOverlayColors> = {
     modeLabel: '#CFE3FF',
     halo: '#121D24',
     casing: '#101A20',
+    stopFill: '#101A20',
     interchangeBorder: '#0B1216',
     modeFill: '#2173E0',
     onCategory: '#121D24',

@@ -48,7 +48,8 @@ export function useLocationRequest(
 
   function acceptFix(fix: LocationFix): void {
     setState(null);
-    onLocatedRef.current(toOriginPlace(fix, t('myLocation')), fix);
+    const label = t('nearStation', { station: fix.nearest.station.name });
+    onLocatedRef.current(toOriginPlace(fix, label), fix);
   }
 
   async function requestLocation(): Promise<void> {

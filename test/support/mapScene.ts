@@ -1,5 +1,9 @@
 import type { Coordinate } from '@/models/geo';
+import type { MapOverlay } from '@/models/map';
+import type { Place } from '@/models/place';
+import { getWorldSize, projectCoordinate } from '@/services/geo/mercator';
 import type { SceneRequest } from '@/services/map/SceneRequest';
+import { planRoutes } from '@/services/routing/planRoutes';
 
 /** Between Opéra and Les Halles, where a phone's view holds the most stations. */
 export const DENSEST_CENTER: Coordinate = { lat: 48.866, lon: 2.341 };
@@ -18,5 +22,24 @@ export function createSceneRequest(overrides: Partial<SceneRequest> = {}): Scene
     favorites: [],
     userPosition: null,
     ...overrides,
+  };
+}
+
+/** The best route from `origin` to `destination`. */
+export function createRouteOverlay(origin: Place, destination: Place): MapOverlay {
+  const plan = planRoutes({ origin, destination, avoidedLineIds: [], isAccessibleOnly: false });
+  if (plan.status === 'blocked')
+    throw new Error(`no route from ${origin.label} to ${destination.label}`);
+  return { type: 'route', route: plan.routes[0] };
+}
+
+/** Returns the position of `coordinate` in the view, in points from its top left corner. */
+export function toViewPoint({ camera, size }: SceneRequest, coordinate: Coordinate) {
+  const point = projectCoordinate(coordinate);
+  const center = projectCoordinate(camera.center);
+  const worldSize = getWorldSize(camera.zoom);
+  return {
+    x: size.width / 2 + (point.x - center.x) * worldSize,
+    y: size.height / 2 + (point.y - center.y) * worldSize,
   };
 }

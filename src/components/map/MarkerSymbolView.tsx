@@ -139,7 +139,7 @@ export function MarkerSymbolView({ symbol, size }: MarkerSymbolViewProps): React
       return (
         <Disc
           size={size}
-          fill={colors.stopFill}
+          fill={colors.interchangeFill}
           borderColor={colors.interchangeBorder}
           borderWidth={size / 5.5}
         />
@@ -150,7 +150,7 @@ export function MarkerSymbolView({ symbol, size }: MarkerSymbolViewProps): React
       return (
         <Disc
           size={size}
-          fill={colors.stopFill}
+          fill={colors.interchangeFill}
           borderColor={colors.interchangeBorder}
           borderWidth={2}
         >

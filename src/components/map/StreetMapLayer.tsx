@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { MAX_OFFLINE_ZOOM } from '@/constants/mapStyle';
 import { useServices } from '@/contexts/AppContext';
@@ -12,10 +12,12 @@ import type { MapScene } from '@/models/map';
 import type { MapArea } from '@/services/map/camera';
 import { createSceneBuilder } from '@/services/map/createSceneBuilder';
 import { findTappedPlace } from '@/services/map/findTappedPlace';
-import { bundledMapData } from '@/services/map/mapData';
+import { bundledMapData, prepareMapData } from '@/services/map/mapData';
 import type { SceneRequest } from '@/services/map/SceneRequest';
 
 const EMPTY_SCENE: MapScene = { polylines: [], markers: [] };
+/** Leaves the launch to the first scene and its tiles. */
+const PREPARATION_DELAY_MS = 1000;
 
 interface StreetMapLayerProps {
   mode: SceneRequest['mode'];
@@ -73,6 +75,11 @@ export function StreetMapLayer({
     () => (deferredRequest ? buildScene(deferredRequest) : EMPTY_SCENE),
     [buildScene, deferredRequest],
   );
+
+  useEffect(() => {
+    const timer = setTimeout(prepareMapData, PREPARATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <StreetMap

@@ -1,7 +1,7 @@
 export const location = {
   locate: 'Show my location',
   locating: 'Finding your location…',
-  myLocation: 'My location',
+  nearStation: 'Near {{station}}',
   openSettings: 'Open Settings',
   notNow: 'Not now',
   denied: {

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const location: Translation<typeof englishLocation> = {
   locate: 'Afficher ma position',
   locating: 'Localisation en cours…',
-  myLocation: 'Ma position',
+  nearStation: 'Près de la station {{station}}',
   openSettings: 'Ouvrir les réglages',
   notNow: 'Plus tard',
   denied: {

@@ -1,4 +1,5 @@
 import type { Frame } from '@/models/map';
+import type { ScreenPoint } from '@/services/tiles/viewportCamera';
 
 const CELL_SIZE = 64;
 
@@ -24,7 +25,12 @@ export class CollisionGrid {
     this.cells = new Array(this.columnCount * this.rowCount);
   }
 
-  insert(left: number, top: number, right: number, bottom: number): void {
+  /** `frame` is relative to `origin`. */
+  insert(origin: ScreenPoint, frame: Frame): void {
+    const left = origin.x + frame.left;
+    const top = origin.y + frame.top;
+    const right = left + frame.width;
+    const bottom = top + frame.height;
     const box = { left, top, right, bottom };
     const firstColumn = this.getColumn(left);
     const lastColumn = this.getColumn(right);
@@ -36,8 +42,12 @@ export class CollisionGrid {
     }
   }
 
-  /** Boxes that only touch do not collide. */
-  collides(left: number, top: number, right: number, bottom: number): boolean {
+  /** Tests `frame` grown by `margin`, which may be negative. Boxes that only touch do not collide. */
+  collides(origin: ScreenPoint, frame: Frame, margin: number): boolean {
+    const left = origin.x + frame.left - margin;
+    const top = origin.y + frame.top - margin;
+    const right = left + frame.width + 2 * margin;
+    const bottom = top + frame.height + 2 * margin;
     const firstColumn = this.getColumn(left);
     const lastColumn = this.getColumn(right);
     const lastRow = this.getRow(bottom);

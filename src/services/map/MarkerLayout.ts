@@ -1,65 +1,30 @@
-import type { Frame, MapMarker, MarkerLabel, MarkerSymbol } from '@/models/map';
+import type { Frame, MapMarker, MarkerLabel } from '@/models/map';
 import type { Place } from '@/models/place';
-import {
-  getWorldSize,
-  unprojectPoint,
-  type WorldBounds,
-  type WorldPoint,
-} from '@/services/geo/mercator';
+import { getWorldSize, type WorldBounds, type WorldPoint } from '@/services/geo/mercator';
 import { getPlaceKey } from '@/services/places/placeKey';
+import type { ScreenPoint } from '@/services/tiles/viewportCamera';
 
 import { getViewBounds } from './camera';
 import { CollisionGrid } from './CollisionGrid';
 import type { DetailLevel } from './detailLevels';
 import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from './labelText';
+import { toMapMarker, type MarkerCandidate } from './toMapMarker';
 import type { SceneRequest } from './SceneRequest';
 
 export const MAX_MARKER_COUNT = 150;
 /** Markers are placed this far beyond the view, in points, so that a short pan reveals no gap. */
 export const MARKER_MARGIN = 120;
 
-export interface MarkerCandidate extends WorldPoint {
-  /** Each id is placed at most once. */
-  id: string;
-  symbol: MarkerSymbol;
-  /** Relative to the candidate's position. */
-  symbolFrame: Frame;
-  /** Also gives the label's text. */
-  place: Place | null;
-  /** Indexes into LABEL_DIRECTIONS as digits, in order of preference. */
-  labelSides: string;
-}
-
-interface PlacedMarker {
-  candidate: MarkerCandidate;
-  /** Position in the view, in points. */
-  viewX: number;
-  viewY: number;
-  label: MarkerLabel | null;
-}
-
-const Z_INDEXES: Record<MarkerSymbol['type'], number> = {
-  line: 1,
-  stop: 2,
-  mode: 2,
-  interchange: 3,
-  poi: 4,
-  favorite: 5,
-  origin: 5,
-  transfer: 6,
-  location: 7,
-  pin: 8,
-};
-
+/** The halo and the empty corners of a label's frame, which may reach over a symbol's frame. */
+const LABEL_OVERHANG = 2;
+const STRONG_FONT_INCREMENT = 1.5;
+const EMPTY_FRAME: Frame = { left: 0, top: 0, width: 0, height: 0 };
 /** By the x of the label's direction, plus 1. */
 const ALIGNMENTS = ['end', 'middle', 'start'] as const;
 
-function mergeFrames(first: Frame, second: Frame): Frame {
-  const left = Math.min(first.left, second.left);
-  const top = Math.min(first.top, second.top);
-  const right = Math.max(first.left + first.width, second.left + second.width);
-  const bottom = Math.max(first.top + first.height, second.top + second.height);
-  return { left, top, width: Math.ceil(right - left), height: Math.ceil(bottom - top) };
+interface PlacedMarker extends ScreenPoint {
+  candidate: MarkerCandidate;
+  label: MarkerLabel | null;
 }
 
 /** Places symbols and labels greedily: what is placed first keeps its area. */
@@ -101,110 +66,131 @@ export class MarkerLayout {
 
   /** Keeps labels off `bounds`. A strong label covers it only when no other side is free. */
   addObstacle({ minX, minY, maxX, maxY }: WorldBounds): void {
-    const { origin, worldSize } = this;
-    this.obstacleGrid.insert(
-      (minX - origin.x) * worldSize,
-      (minY - origin.y) * worldSize,
-      (maxX - origin.x) * worldSize,
-      (maxY - origin.y) * worldSize,
-    );
+    const width = (maxX - minX) * this.worldSize;
+    const height = (maxY - minY) * this.worldSize;
+    this.obstacleGrid.insert(this.toScreenPoint({ x: minX, y: minY }), {
+      left: 0,
+      top: 0,
+      width,
+      height,
+    });
+  }
+
+  /** A cheap test that spares building a candidate: is any symbol within `distance` of `point`? */
+  hasSymbolNear(point: WorldPoint, distance: number): boolean {
+    return this.symbolGrid.collides(this.toScreenPoint(point), EMPTY_FRAME, distance);
+  }
+
+  hasObstacleNear(point: WorldPoint, distance: number): boolean {
+    return this.obstacleGrid.collides(this.toScreenPoint(point), EMPTY_FRAME, distance);
   }
 
   /** Places the symbol whatever it covers, unless its id is placed or the layout is full. */
   forceSymbol(candidate: MarkerCandidate): void {
-    this.placeSymbol(candidate, null);
+    const marker = this.createMarker(candidate);
+    if (!marker) return;
+    this.insertSymbol(marker);
+    this.unlabeledMarkers.push(marker);
   }
 
   /** Returns false, and places nothing, over a label or within `spacing` of another symbol. */
-  placeSymbol(candidate: MarkerCandidate, spacing: number | null): boolean {
-    if (this.isFull || this.markersById.has(candidate.id)) return false;
-    const viewX = (candidate.x - this.origin.x) * this.worldSize;
-    const viewY = (candidate.y - this.origin.y) * this.worldSize;
-    const left = viewX + candidate.symbolFrame.left;
-    const top = viewY + candidate.symbolFrame.top;
-    const right = left + candidate.symbolFrame.width;
-    const bottom = top + candidate.symbolFrame.height;
-    const isBlocked =
-      spacing !== null &&
-      (this.symbolGrid.collides(left - spacing, top - spacing, right + spacing, bottom + spacing) ||
-        this.labelGrid.collides(left, top, right, bottom));
-    if (isBlocked) return false;
-
-    // The location dot takes no area: labels would jump around it as the user walks.
-    if (candidate.symbol.type !== 'location') this.symbolGrid.insert(left, top, right, bottom);
-    const marker = { candidate, viewX, viewY, label: null };
-    this.markersById.set(candidate.id, marker);
+  placeSymbol(candidate: MarkerCandidate, spacing: number): boolean {
+    const marker = this.createMarker(candidate);
+    if (!marker || this.isSymbolBlocked(marker, spacing)) return false;
+    this.insertSymbol(marker);
     this.unlabeledMarkers.push(marker);
+    return true;
+  }
+
+  /** As `placeSymbol`, but only if the label fits too. */
+  placeLabeledSymbol(
+    candidate: MarkerCandidate,
+    spacing: number,
+    labelSpacing = this.level.labelSpacing,
+  ): boolean {
+    const marker = this.createMarker(candidate);
+    if (!marker || this.isSymbolBlocked(marker, spacing)) return false;
+    if (!this.placeLabel(marker, this.level.fontSize, labelSpacing, true)) return false;
+    this.insertSymbol(marker);
     return true;
   }
 
   /** Labels the symbols placed since the last call, in their order. */
   placeLabels(emphasis: 'normal' | 'strong' = 'normal'): void {
     const isStrong = emphasis === 'strong';
-    const fontSize = (this.level.fontSize + (isStrong ? 1.5 : 0)) * this.request.fontScale;
+    const fontSize = this.level.fontSize + (isStrong ? STRONG_FONT_INCREMENT : 0);
     const spacing = isStrong ? 0 : this.level.labelSpacing;
     for (const marker of this.unlabeledMarkers) {
-      this.placeLabel(marker, fontSize, spacing, true);
-      if (isStrong && !marker.label) this.placeLabel(marker, fontSize, spacing, false);
+      const isPlaced = this.placeLabel(marker, fontSize, spacing, true);
+      if (!isPlaced && isStrong) this.placeLabel(marker, fontSize, spacing, false);
     }
     this.unlabeledMarkers = [];
   }
 
-  /** Gives `marker` its label on the first free side, if there is one. */
+  buildMarkers(): MapMarker[] {
+    return Array.from(this.markersById.values(), ({ candidate, label }) =>
+      toMapMarker(candidate, label, this.request.scheme),
+    );
+  }
+
+  private toScreenPoint({ x, y }: WorldPoint): ScreenPoint {
+    return { x: (x - this.origin.x) * this.worldSize, y: (y - this.origin.y) * this.worldSize };
+  }
+
+  private createMarker(candidate: MarkerCandidate): PlacedMarker | null {
+    if (this.isFull || this.markersById.has(candidate.id)) return null;
+    const { x, y } = this.toScreenPoint(candidate);
+    return { candidate, x, y, label: null };
+  }
+
+  private isSymbolBlocked(marker: PlacedMarker, spacing: number): boolean {
+    const { symbolFrame } = marker.candidate;
+    return (
+      this.symbolGrid.collides(marker, symbolFrame, spacing) ||
+      this.labelGrid.collides(marker, symbolFrame, -LABEL_OVERHANG)
+    );
+  }
+
+  private insertSymbol(marker: PlacedMarker): void {
+    const { id, symbol, symbolFrame } = marker.candidate;
+    // The location dot takes no area: labels would jump around it as the user walks.
+    if (symbol.type !== 'location') this.symbolGrid.insert(marker, symbolFrame);
+    this.markersById.set(id, marker);
+  }
+
+  /** Gives `marker` its label on the first free side. Returns false if there is none. */
   private placeLabel(
     marker: PlacedMarker,
-    fontSize: number,
+    baseFontSize: number,
     spacing: number,
     avoidsObstacles: boolean,
-  ): void {
-    const { candidate, viewX, viewY } = marker;
-    if (!candidate.place?.label) return;
+  ): boolean {
+    const { candidate, x } = marker;
+    if (!candidate.place?.label) return false;
+    const fontSize = baseFontSize * this.request.fontScale;
     const text = measureLabel(candidate.place.label, fontSize);
     const viewWidth = this.request.size.width;
-    const isInView = viewX >= 0 && viewX <= viewWidth;
+    const isInView = x >= 0 && x <= viewWidth;
 
     for (let index = 0; index < candidate.labelSides.length; index++) {
       const side = Number(candidate.labelSides[index]);
       const frame = getLabelFrame(candidate.symbolFrame, text, side);
-      const left = viewX + frame.left;
-      const top = viewY + frame.top;
+      const left = x + frame.left;
       const right = left + frame.width;
-      const bottom = top + frame.height;
+      // No name is cut by the left or right edge of the view.
+      const isCut = isInView ? left < 0 || right > viewWidth : right > 0 && left < viewWidth;
       const isBlocked =
-        (isInView && (left < 0 || right > viewWidth)) ||
-        this.labelGrid.collides(left - spacing, top - spacing, right + spacing, bottom + spacing) ||
-        // Only the halo and the empty corners of the frame may reach over a symbol's frame.
-        this.symbolGrid.collides(left + 2, top + 2, right - 2, bottom - 2) ||
-        (avoidsObstacles && this.obstacleGrid.collides(left, top, right, bottom));
+        isCut ||
+        this.labelGrid.collides(marker, frame, spacing) ||
+        this.symbolGrid.collides(marker, frame, -LABEL_OVERHANG) ||
+        (avoidsObstacles && this.obstacleGrid.collides(marker, frame, -LABEL_OVERHANG));
       if (isBlocked) continue;
 
-      this.labelGrid.insert(left, top, right, bottom);
+      this.labelGrid.insert(marker, frame);
       const alignment = ALIGNMENTS[LABEL_DIRECTIONS[side].x + 1];
       marker.label = { rows: text.rows, frame, alignment, fontSize };
-      return;
+      return true;
     }
-  }
-
-  buildMarkers(): MapMarker[] {
-    const { scheme } = this.request;
-    return Array.from(this.markersById.values(), ({ candidate, label }) => {
-      const { id, symbol, symbolFrame, place } = candidate;
-      const positionKey =
-        symbol.type === 'location' ? '' : `${(candidate.x * 1e8) | 0},${(candidate.y * 1e8) | 0}`;
-      const labelKey = label
-        ? `${place?.label}/${label.frame.width}/${label.frame.left | 0},${label.frame.top | 0}`
-        : '';
-      return {
-        key: `${id}/${positionKey}/${Object.values(symbol).join()}/${symbolFrame.width}/${scheme}/${labelKey}`,
-        coordinate: unprojectPoint(candidate),
-        frame: label ? mergeFrames(symbolFrame, label.frame) : symbolFrame,
-        zIndex: Z_INDEXES[symbol.type],
-        symbol,
-        symbolFrame,
-        label,
-        scheme,
-        place,
-      };
-    });
+    return false;
   }
 }

@@ -9,7 +9,7 @@ export interface DetailLevel {
   stopSize: number;
   interchangeSize: number;
   modeSymbolSize: number;
-  /** Minimum distance between a station's symbol and any other symbol. */
+  /** Minimum distance between a station's symbol and any other symbol; negative lets two overlap. */
   stationSpacing: number;
   /** Minimum distance between two labels. */
   labelSpacing: number;
@@ -20,15 +20,15 @@ export interface DetailLevel {
 
 // prettier-ignore
 export const DETAIL_LEVELS: readonly DetailLevel[] = [
-  { zoom: 8,  metroWidth: 0.6, railWidth: 1.6, stopSize: 5,  interchangeSize: 6,  modeSymbolSize: 11, stationSpacing: 34, labelSpacing: 16, fontSize: 10,   maxPoiRank: 12 },
-  { zoom: 9,  metroWidth: 0.8, railWidth: 2,   stopSize: 6,  interchangeSize: 7,  modeSymbolSize: 12, stationSpacing: 30, labelSpacing: 16, fontSize: 10,   maxPoiRank: 12 },
-  { zoom: 10, metroWidth: 1.1, railWidth: 2.4, stopSize: 6,  interchangeSize: 7,  modeSymbolSize: 12, stationSpacing: 24, labelSpacing: 16, fontSize: 10.5, maxPoiRank: 12 },
-  { zoom: 11, metroWidth: 1.5, railWidth: 2.6, stopSize: 6,  interchangeSize: 8,  modeSymbolSize: 13, stationSpacing: 18, labelSpacing: 16, fontSize: 10.5, maxPoiRank: 12 },
-  { zoom: 12, metroWidth: 2,   railWidth: 2.8, stopSize: 7,  interchangeSize: 9,  modeSymbolSize: 13, stationSpacing: 10, labelSpacing: 12, fontSize: 11,   maxPoiRank: 15 },
-  { zoom: 13, metroWidth: 2.8, railWidth: 3.4, stopSize: 7,  interchangeSize: 11, modeSymbolSize: 14, stationSpacing: 0,  labelSpacing: 7,  fontSize: 11,   maxPoiRank: 40 },
-  { zoom: 14, metroWidth: 3.6, railWidth: 4.2, stopSize: 10, interchangeSize: 13, modeSymbolSize: 17, stationSpacing: 0,  labelSpacing: 3,  fontSize: 11.5, maxPoiRank: 160 },
-  { zoom: 15, metroWidth: 4.4, railWidth: 5,   stopSize: 12, interchangeSize: 15, modeSymbolSize: 19, stationSpacing: 0,  labelSpacing: 2,  fontSize: 12,   maxPoiRank: Infinity },
-  { zoom: 16, metroWidth: 5,   railWidth: 6,   stopSize: 14, interchangeSize: 17, modeSymbolSize: 21, stationSpacing: 0,  labelSpacing: 2,  fontSize: 13,   maxPoiRank: Infinity },
+  { zoom: 8,  metroWidth: 0.6, railWidth: 1.6, stopSize: 5,  interchangeSize: 6,  modeSymbolSize: 11, stationSpacing: 34, labelSpacing: 16, fontSize: 10,   maxPoiRank: 15 },
+  { zoom: 9,  metroWidth: 0.8, railWidth: 2,   stopSize: 6,  interchangeSize: 7,  modeSymbolSize: 12, stationSpacing: 30, labelSpacing: 16, fontSize: 10,   maxPoiRank: 15 },
+  { zoom: 10, metroWidth: 1.1, railWidth: 2.4, stopSize: 6,  interchangeSize: 7,  modeSymbolSize: 12, stationSpacing: 24, labelSpacing: 16, fontSize: 10.5, maxPoiRank: 15 },
+  { zoom: 11, metroWidth: 1.5, railWidth: 2.6, stopSize: 6,  interchangeSize: 8,  modeSymbolSize: 13, stationSpacing: 18, labelSpacing: 16, fontSize: 10.5, maxPoiRank: 15 },
+  { zoom: 12, metroWidth: 2.2, railWidth: 2.8, stopSize: 7,  interchangeSize: 9,  modeSymbolSize: 13, stationSpacing: 6,  labelSpacing: 10, fontSize: 11,   maxPoiRank: 15 },
+  { zoom: 13, metroWidth: 2.8, railWidth: 3.4, stopSize: 8,  interchangeSize: 11, modeSymbolSize: 14, stationSpacing: -2, labelSpacing: 8,  fontSize: 11,   maxPoiRank: 24 },
+  { zoom: 14, metroWidth: 3.6, railWidth: 4.2, stopSize: 10, interchangeSize: 13, modeSymbolSize: 17, stationSpacing: -9, labelSpacing: 3,  fontSize: 11.5, maxPoiRank: 160 },
+  { zoom: 15, metroWidth: 4.4, railWidth: 5,   stopSize: 12, interchangeSize: 15, modeSymbolSize: 19, stationSpacing: -9, labelSpacing: 2,  fontSize: 12,   maxPoiRank: Infinity },
+  { zoom: 16, metroWidth: 5,   railWidth: 6,   stopSize: 14, interchangeSize: 17, modeSymbolSize: 21, stationSpacing: -9, labelSpacing: 2,  fontSize: 13,   maxPoiRank: Infinity },
 ];
 
 /**

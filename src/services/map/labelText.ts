@@ -37,6 +37,12 @@ interface WrappedText {
   widthEm: number;
 }
 
+/** The two parts of a double name read best on their own rows, and a compound word on one. */
+function getBreakPenaltyEm(separator: string, nextCharacter: string): number {
+  if (separator === ' - ' || nextCharacter === '(') return -4;
+  return separator === '-' ? 1.5 : 0;
+}
+
 /** Breaks `text` after the space or hyphen that gives the narrowest two rows. */
 function wrapText(text: string): WrappedText {
   const prefixWidths = [0];
@@ -55,8 +61,7 @@ function wrapText(text: string): WrappedText {
     const firstEnd = separator === '-' ? match.index + 1 : match.index;
     const secondStart = match.index + separator.length;
     const widthEm = Math.max(prefixWidths[firstEnd], totalWidthEm - prefixWidths[secondStart]);
-    // The two halves of a double name read best on their own rows, a compound word on one.
-    const cost = widthEm + (separator === ' - ' ? -4 : separator === '-' ? 1.5 : 0);
+    const cost = widthEm + getBreakPenaltyEm(separator, text[secondStart]);
     if (cost < bestCost) {
       bestCost = cost;
       best = { rows: [text.slice(0, firstEnd), text.slice(secondStart)], widthEm };

@@ -15,6 +15,9 @@ import { listPois } from '@/services/pois/pois';
 import { getLine } from '@/services/transit/lines';
 import { getStation } from '@/services/transit/stations';
 import { createLazyGetter } from '@/utils/createLazyGetter';
+import { runInSlices, type SlicedTask } from '@/utils/runInSlices';
+
+import { DETAIL_LEVELS } from './detailLevels';
 
 /** Decimal places of the encoded polylines, whose values are points at the level's zoom. */
 export const OVERLAY_PRECISION = 1;
@@ -118,3 +121,16 @@ export const bundledMapData: MapData = {
     (require('@assets/tiles/street-labels.json') as Partial<Record<number, number[]>>)[tileZoom] ??
     [],
 };
+
+function* decodeAllLevels(): SlicedTask<void> {
+  for (const { zoom } of DETAIL_LEVELS) {
+    yield;
+    for (const path of bundledMapData.getLevelFeatures(zoom).paths) {
+      yield;
+      path.getCoordinates();
+    }
+  }
+}
+
+/** Decodes every level between frames, once, so that no later zoom has to wait for its own. */
+export const prepareMapData = createLazyGetter(() => runInSlices(decodeAllLevels()));

@@ -12,12 +12,13 @@ import { getLine } from '@/services/transit/lines';
 import { toStationPlace } from '@/services/transit/stations';
 
 import type { DetailLevel } from './detailLevels';
+import { getLineColor } from './lineColors';
 import type { PoiFeature, StationFeature } from './mapData';
-import type { MarkerCandidate } from './MarkerLayout';
+import type { MarkerCandidate } from './toMapMarker';
 import type { SceneRequest } from './SceneRequest';
 
-/** Below, right, left, above. */
-const DEFAULT_LABEL_SIDES = '2013';
+/** Below, right, left, above, then the corners. */
+const DEFAULT_LABEL_SIDES = '20135746';
 
 const LOCATION_SIZE = 44;
 /** The `map` size of LineBadge. */
@@ -47,7 +48,7 @@ function createUnlabeledCandidate(
 
 export function createStationCandidate(
   feature: StationFeature,
-  mode: SceneRequest['mode'],
+  { mode, scheme }: SceneRequest,
   level: DetailLevel,
 ): MarkerCandidate {
   const { station, labelSides } = feature;
@@ -60,7 +61,10 @@ export function createStationCandidate(
     const symbol = { type: 'interchange' } as const;
     return createCandidate(feature, place, symbol, level.interchangeSize, labelSides);
   }
-  const symbol = { type: 'stop', color: getLine(station.lineIds[0]).colorHex } as const;
+  const symbol = {
+    type: 'stop',
+    color: getLineColor(getLine(station.lineIds[0]), scheme),
+  } as const;
   return createCandidate(feature, place, symbol, level.stopSize, labelSides);
 }
 

@@ -17,6 +17,7 @@ import {
   type HighlightPath,
   type HighlightStop,
 } from './highlight';
+import { getLineColor } from './lineColors';
 import type { StationFeature } from './mapData';
 import {
   createBadgeCandidate,
@@ -24,7 +25,8 @@ import {
   createPinCandidate,
   createStationCandidate,
 } from './markerCandidates';
-import { MARKER_MARGIN, type MarkerCandidate } from './MarkerLayout';
+import { MARKER_MARGIN } from './MarkerLayout';
+import type { MarkerCandidate } from './toMapMarker';
 import type { SceneContext } from './SceneRequest';
 
 const END_SIZE = 15;
@@ -57,10 +59,7 @@ export function placePin(context: SceneContext, place: Place, category: PinCateg
 export function placeNearestStation(context: SceneContext, place: Place): HighlightPath[] {
   const feature = findStationFeature(context, findNearestStation(place).station.id);
   if (!feature) return [];
-  context.layout.placeSymbol(
-    createStationCandidate(feature, context.request.mode, context.level),
-    0,
-  );
+  context.layout.placeSymbol(createStationCandidate(feature, context.request, context.level), 0);
   return [createWalkPath(place, unprojectPoint(feature))];
 }
 
@@ -75,7 +74,7 @@ function createStopCandidate(context: SceneContext, stop: HighlightStop): Marker
   return createCandidate(
     point,
     place,
-    { type: 'stop', color: line.colorHex },
+    { type: 'stop', color: getLineColor(line, context.request.scheme) },
     size,
     ALL_LABEL_SIDES,
   );
@@ -120,7 +119,7 @@ export function placeKeyStops(context: SceneContext, { paths, stops }: Highlight
     if (stop.role === 'transfer') layout.forceSymbol(createStopCandidate(context, stop));
   }
   for (const stop of stops) {
-    if (stop.role === 'end') layout.placeSymbol(createStopCandidate(context, stop), 0);
+    if (stop.role === 'end') layout.forceSymbol(createStopCandidate(context, stop));
   }
   if (route) {
     const { originPlace } = route;

@@ -5,8 +5,10 @@ import {
   type WorldBounds,
   type WorldPoint,
 } from '@/services/geo/mercator';
+import { getStation } from '@/services/transit/stations';
 
 import { containsPoint, getViewBounds, intersectsBounds } from './camera';
+import type { DetailLevel } from './detailLevels';
 import { LABEL_DIRECTIONS } from './labelText';
 import type { PoiFeature, StationFeature } from './mapData';
 import {
@@ -18,47 +20,51 @@ import {
 import { MARKER_MARGIN } from './MarkerLayout';
 import type { SceneContext } from './SceneRequest';
 
+/** From this zoom the view is of the city, not of the region. */
+const CITY_ZOOM = 12;
 /** From this zoom, every station keeps its symbol: nothing else is placed before them. */
 const ALL_STATIONS_ZOOM = 14;
 /** Below ALL_STATIONS_ZOOM, this many stations get their name before any other symbol. */
-const HUB_COUNT = 5;
+const HUB_COUNT = 6;
 /** Points of interest up to this rank go before the names of ordinary stations. */
-const MAX_LANDMARK_RANK = 12;
+const MAX_LANDMARK_RANK = 15;
+const LANDMARK_DIRECTIONS = [{ x: 0, y: 0 }, ...LABEL_DIRECTIONS];
 const MAX_FAVORITE_COUNT = 20;
 const MIN_BADGE_ZOOMS = { rer: 8, train: 9, metro: 12, tram: 12, shuttle: 13 } as const;
-/** From this zoom, a point of interest moves aside when a station takes its position. */
-const MIN_DISPLACEMENT_ZOOM = 13;
 
 /** The following lengths are in points. */
-const POI_SIZE = 21;
-const CATEGORY_POI_SIZE = 26;
-const POI_SPACING = 2;
+const POI_SIZE = 18;
+const LANDMARK_SIZE = 21;
+const CATEGORY_POI_SIZE = 24;
+const POI_SPACING = 6;
 const BADGE_SPACING = 3;
+const OBSTACLE_CLEARANCE = 8;
 
 function placeStations({ layout, request, level }: SceneContext, stations: StationFeature[]): void {
+  const { stationSpacing, stopSize } = level;
+  // Where stations are thinned out, a symbol without a name says nothing, except on a line.
+  const needsLabel = stationSpacing > 0 && (request.mode === 'street' || level.zoom < CITY_ZOOM);
   for (let index = 0; index < stations.length && !layout.isFull; index++) {
-    layout.placeSymbol(
-      createStationCandidate(stations[index], request.mode, level),
-      level.stationSpacing,
-    );
+    if (layout.hasSymbolNear(stations[index], stationSpacing + stopSize / 2)) continue;
+    const candidate = createStationCandidate(stations[index], request, level);
+    if (needsLabel) layout.placeLabeledSymbol(candidate, stationSpacing);
+    else layout.placeSymbol(candidate, stationSpacing);
   }
 }
 
-function placePois(
-  { layout, request, level }: SceneContext,
-  pois: PoiFeature[],
-  size: number,
-): void {
-  const displacement = (0.75 * size) / getWorldSize(level.zoom);
-  for (let index = 0; index < pois.length && !layout.isFull; index++) {
-    const candidate = createPoiCandidate(pois[index], request.language, size);
-    if (layout.placeSymbol(candidate, POI_SPACING) || level.zoom < MIN_DISPLACEMENT_ZOOM) continue;
-    LABEL_DIRECTIONS.some((direction) => {
-      candidate.x = pois[index].x + direction.x * displacement;
-      candidate.y = pois[index].y + direction.y * displacement;
-      return layout.placeSymbol(candidate, 0);
-    });
-  }
+/** Tries the landmark's own position, then those around it, since a station often stands there. */
+function placeLandmark({ layout, request, level }: SceneContext, feature: PoiFeature): void {
+  const candidate = createPoiCandidate(feature, request.language, LANDMARK_SIZE);
+  const displacement = level.zoom === CITY_ZOOM ? LANDMARK_SIZE / 2 : LANDMARK_SIZE;
+  const distance = displacement / getWorldSize(request.camera.zoom);
+  LANDMARK_DIRECTIONS.some((direction) => {
+    candidate.x = feature.x + direction.x * distance;
+    candidate.y = feature.y + direction.y * distance;
+    return (
+      !layout.hasObstacleNear(candidate, OBSTACLE_CLEARANCE) &&
+      layout.placeLabeledSymbol(candidate, 0, 1)
+    );
+  });
 }
 
 function placeSavedAddresses({ layout, request }: SceneContext, bounds: WorldBounds): void {
@@ -67,7 +73,7 @@ function placeSavedAddresses({ layout, request }: SceneContext, bounds: WorldBou
     .slice(0, MAX_FAVORITE_COUNT)
     .forEach((place) => {
       const point = projectCoordinate(place);
-      layout.placeSymbol(createCandidate(point, place, { type: 'favorite' }, POI_SIZE), 0);
+      layout.placeSymbol(createCandidate(point, place, { type: 'favorite' }, LANDMARK_SIZE), 0);
     });
 }
 
@@ -82,9 +88,17 @@ function placeLineBadges(
     getBadgePoints().some(
       (point) =>
         containsPoint(bounds, point) &&
+        !layout.hasObstacleNear(point, OBSTACLE_CLEARANCE) &&
         layout.placeSymbol(createBadgeCandidate(point, line, 0, request.fontScale), BADGE_SPACING),
     );
   }
+}
+
+function isPoiShown({ poi }: PoiFeature, level: DetailLevel): boolean {
+  if (poi.rank > level.maxPoiRank) return false;
+  if (!getStation(poi.nearestStationId).isCityCenter) return true;
+  // A main-line station would repeat the name of its metro station.
+  return poi.category === 'transport' ? level.zoom > ALL_STATIONS_ZOOM : level.zoom >= CITY_ZOOM;
 }
 
 function placeFeatures(
@@ -93,29 +107,34 @@ function placeFeatures(
   pois: PoiFeature[],
 ): void {
   const { layout, level, request } = context;
-  const { overlay } = request;
+  const { overlay, language } = request;
+  const showsAllStations = level.zoom >= ALL_STATIONS_ZOOM;
   if (overlay?.type === 'category') {
-    placePois(
-      context,
-      pois.filter(({ poi }) => poi.category === overlay.category),
-      CATEGORY_POI_SIZE,
-    );
+    for (const feature of pois.filter(({ poi }) => poi.category === overlay.category)) {
+      layout.placeSymbol(
+        createPoiCandidate(feature, language, CATEGORY_POI_SIZE),
+        -CATEGORY_POI_SIZE / 4,
+      );
+    }
     layout.placeLabels();
-    placeStations(context, level.zoom >= ALL_STATIONS_ZOOM ? stations : []);
+    if (showsAllStations) placeStations(context, stations);
     layout.placeLabels();
     return;
   }
 
-  const rankedPois = pois.filter(({ poi }) => poi.rank <= level.maxPoiRank);
-  const landmarkCount = rankedPois.filter(({ poi }) => poi.rank <= MAX_LANDMARK_RANK).length;
-  const leadingCount = level.zoom >= ALL_STATIONS_ZOOM ? stations.length : HUB_COUNT;
+  const shownPois = pois.filter((feature) => isPoiShown(feature, level));
+  const leadingCount = showsAllStations ? stations.length : HUB_COUNT;
   placeStations(context, stations.slice(0, leadingCount));
-  placePois(context, rankedPois.slice(0, landmarkCount), POI_SIZE);
-  layout.placeLabels();
+  if (!showsAllStations) layout.placeLabels();
+  for (const feature of shownPois.filter(({ poi }) => poi.rank <= MAX_LANDMARK_RANK)) {
+    placeLandmark(context, feature);
+  }
   placeStations(context, stations.slice(leadingCount));
   layout.placeLabels();
-  placePois(context, rankedPois.slice(landmarkCount), POI_SIZE);
-  layout.placeLabels();
+  for (const feature of shownPois) {
+    if (layout.isFull) return;
+    layout.placeLabeledSymbol(createPoiCandidate(feature, language, POI_SIZE), POI_SPACING);
+  }
 }
 
 /** Fills the uncovered area first, so that the marker limit is reached out of sight. */

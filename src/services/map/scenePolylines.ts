@@ -6,10 +6,11 @@ import { toStationPlace } from '@/services/transit/stations';
 import { getViewBounds, intersectsBounds } from './camera';
 import { getLineWidth } from './detailLevels';
 import type { HighlightPath } from './highlight';
+import { getLineColor } from './lineColors';
 import type { SceneContext } from './SceneRequest';
 
 /** Lines are kept this far beyond the view, in points, so that a pan does not reach their end. */
-const LINE_MARGIN = 600;
+const LINE_MARGIN = 500;
 /** Below this zoom, lines are too thin for a casing. */
 const MIN_CASING_ZOOM = 12;
 const CASING_WIDTH_RATIO = 1.45;
@@ -52,7 +53,7 @@ export function buildNetworkPolylines(
     if (!intersectsBounds(bounds, path.bounds)) return;
     const coordinates = path.getCoordinates();
     const width = getLineWidth(path.line.mode, level);
-    const color = isDimmed ? path.line.colorHex + DIMMED_ALPHA : path.line.colorHex;
+    const color = getLineColor(path.line, request.scheme) + (isDimmed ? DIMMED_ALPHA : '');
     if (!isDimmed && level.zoom >= MIN_CASING_ZOOM) {
       polylines.push(
         createPolyline(path.key, coordinates, casing, width * CASING_WIDTH_RATIO, zIndex),
@@ -70,7 +71,7 @@ export function buildConnectorPolylines({
   features,
   layout,
 }: SceneContext): MapPolyline[] {
-  const { interchangeBorder, stopFill } = overlayColors[request.scheme];
+  const { interchangeBorder, interchangeFill } = overlayColors[request.scheme];
   const width = level.interchangeSize / 2;
   const polylines: MapPolyline[] = [];
   for (const { station, getConnector } of features.stations) {
@@ -78,7 +79,7 @@ export function buildConnectorPolylines({
     const id = `connector/${station.id}`;
     polylines.push(
       createPolyline(id, getConnector(), interchangeBorder, width, CONNECTOR_Z_INDEX),
-      createPolyline(id, getConnector(), stopFill, width - 2.5, CONNECTOR_Z_INDEX + 1),
+      createPolyline(id, getConnector(), interchangeFill, width - 2.5, CONNECTOR_Z_INDEX + 1),
     );
   }
   return polylines;
@@ -94,7 +95,13 @@ export function buildHighlightPolylines(
     line
       ? [
           createPolyline(key, coordinates, casing, width + 3, HIGHLIGHT_Z_INDEX),
-          createPolyline(key, coordinates, line.colorHex, width, HIGHLIGHT_Z_INDEX + 1),
+          createPolyline(
+            key,
+            coordinates,
+            getLineColor(line, request.scheme),
+            width,
+            HIGHLIGHT_Z_INDEX + 1,
+          ),
         ]
       : [{ ...createPolyline(key, coordinates, walk, 3.5, WALK_Z_INDEX), isDotted: true }],
   );
