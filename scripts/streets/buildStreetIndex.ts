@@ -12,8 +12,8 @@ import { groupItems } from '@/utils/groupItems';
 
 import type { SourceAddress } from './readAddresses';
 
-/** Often typed as part of the next word: "lafayette", "dorleans". */
-const ATTACHED_STOP_WORDS = ['d', 'l', 'la', 'le'];
+/** Often typed as part of the next word: "lafayette", "dorleans", "saintdenis". */
+const ATTACHED_WORDS = ['d', 'l', 'la', 'le', 'saint'];
 
 function compareText(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
@@ -26,7 +26,8 @@ function listKeywordTerms(name: string): Set<string>[] {
     if (isStopWord(text)) return [];
     const terms = new Set([text, canonical]);
     const previousText = tokens[index - 1]?.text;
-    if (ATTACHED_STOP_WORDS.includes(previousText)) terms.add(previousText + text);
+    if (ATTACHED_WORDS.includes(previousText)) terms.add(previousText + text);
+    if (previousText === 'saint') terms.add(`st${text}`);
     return [terms];
   });
   if (keywordTerms.length > MAX_KEYWORD_COUNT) {
@@ -49,7 +50,7 @@ function buildSections(addresses: readonly SourceAddress[]): StreetSection[] {
   ]);
 }
 
-function buildTerms(streets: readonly StreetRow[]): TermRow[] {
+export function buildTerms(streets: readonly StreetRow[]): TermRow[] {
   const entries = streets.flatMap(([name], streetIndex) =>
     listKeywordTerms(name).flatMap((terms, keywordIndex) =>
       [...terms].map((term) => ({ term, posting: streetIndex * MAX_KEYWORD_COUNT + keywordIndex })),

@@ -2,6 +2,7 @@ import { computeDistanceMeters } from '@/services/geo/distance';
 import { formatHouseNumber } from '@/services/streets/houseNumber';
 import { searchStreets } from '@/services/streets/searchStreets';
 
+import type { CheckReport } from '../check/checkRoutes';
 import { createSeededRandom, pickRandomItem } from '../common/seededRandom';
 import { getPercentile } from '../common/statistics';
 import { readAddresses } from './readAddresses';
@@ -13,9 +14,7 @@ const MIN_ACCURATE_FRACTION = 0.99;
 const MAX_LISTED_MISS_COUNT = 10;
 
 /** Types a sample of the published addresses into the search, and measures its first results. */
-export async function checkStreets(
-  addressesPath: string,
-): Promise<{ isPassed: boolean; lines: string[] }> {
+export async function checkStreets(addressesPath: string): Promise<CheckReport> {
   const addresses = await readAddresses(addressesPath);
   const random = createSeededRandom(SAMPLE_SEED);
   const errorsMeters: number[] = [];

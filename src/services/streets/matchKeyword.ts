@@ -1,5 +1,6 @@
 import { countTypos, getMaxTypoCount } from '@/services/search/countTypos';
 import type { Token } from '@/services/search/tokenizeText';
+import { findFirstIndex } from '@/utils/findFirstIndex';
 
 import { MAX_KEYWORD_COUNT, type StreetIndex, type TermRow } from './streetIndex';
 
@@ -10,19 +11,10 @@ export interface KeywordMatches {
   exactMasks: Uint16Array;
 }
 
-function findLowerBound(terms: readonly TermRow[], text: string): number {
-  let low = 0;
-  let high = terms.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (terms[middle][0] < text) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 function listTermsWithPrefix(terms: readonly TermRow[], prefix: string): TermRow[] {
-  return terms.slice(findLowerBound(terms, prefix), findLowerBound(terms, `${prefix}\uffff`));
+  const findLowerBound = (text: string): number =>
+    findFirstIndex(0, terms.length, (index) => terms[index][0] >= text);
+  return terms.slice(findLowerBound(prefix), findLowerBound(`${prefix}\uffff`));
 }
 
 /** Assumes a correct first letter, which leaves a tenth of the terms at most to compare. */

@@ -5,7 +5,7 @@
  * query has several interpretations, and the search keeps the first one that matches a street.
  */
 import { normalizeText } from '@/services/search/normalizeText';
-import { isStopWord } from '@/services/search/tokenizeText';
+import { parseNumber } from '@/services/search/parseNumber';
 
 import { parseHouseNumber } from './houseNumber';
 
@@ -19,38 +19,46 @@ export interface StreetQuery {
 /** Longer text is not an address, and is rejected before any work. */
 const MAX_QUERY_LENGTH = 200;
 const MAX_WORD_COUNT = 24;
+const ARRONDISSEMENT_COUNT = 20;
 
 const POSTCODE = /^\d{5}$/;
-export const PARIS_POSTCODE = /^75(0[01]\d|020|116)$/;
-/** An arrondissement, or a postcode still being typed. No house number in Paris reaches 750. */
-const DISTRICT_NUMBER = /^(\d{1,2}(e|er|eme|st|nd|rd|th)|75[01]\d?)$/;
-const LOCALITY_WORDS = ['paris', 'france', 'ile', 'de', 'arrondissement', 'cedex'];
+export const PARIS_POSTCODE = /^75\d{3}$/;
+/** An ordinal, or a postcode still being typed. No house number in Paris reaches 750. */
+const DISTRICT_NUMBER = /^(\d{1,2}(e|er|em|eme|st|nd|rd|th)|75[01]\d?)$/;
+/** What follows a street's name, whole or still being typed. */
+const TRAILING_WORDS = ['75', 'paris', 'france', 'ile', 'de', 'arrondissement', 'cedex', 'street'];
+const STREET_TYPE = /\b(rue|av|ave|avenue|bd|blvd|boulevard|place|quai) /;
+
+/** Applied in order to the normalized text. */
+const REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/ (apt|appt|appartement|apartment|bat|batiment|escalier) (\d{1,3}|[a-z])\b/g, ''], // "bât. B"
+  [/ \d+[a-z]* (etage|floor)\b/, ''], // "3e étage"
+  [/\b(n|no|numero) ?(?=\d)/, ''], // "n°10"
+  [/(\d)(?=rue|av|bd|boul|pl|quai|paris)/g, '$1 '], // "10rue"
+  [/\b(\d{1,4}) (?=(bis|ter|quater|[abct])\b)/, '$1'], // "12 bis"
+  [/\b(\d\d) (\d{3})\b/, '$1$2'], // "75 004"
+];
 
 function splitWords(text: string): string[] {
   const firstOfRange = text.replace(/\b(\d{1,3})[-–/]\d{1,3}\b/, '$1');
-  return normalizeText(firstOfRange)
-    .replace(/\b(n|no|numero) ?(?=\d)/, '')
-    .replace(/(\d)(?=rue|av|bd|boul|pl|quai|paris)/g, '$1 ')
-    .replace(/\b(\d{1,4}) (?=(bis|ter|quater|[abct])\b)/, '$1')
-    .split(' ');
+  return REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    normalizeText(firstOfRange),
+  ).split(' ');
 }
 
-function isLocalityWord(word: string): boolean {
+/** Returns the postcode of the arrondissement written as "4", "4e" or "iv". */
+function parseArrondissement(word: string): string | null {
+  const value = parseNumber([word], 0)?.value;
+  return value && value <= ARRONDISSEMENT_COUNT ? String(75_000 + value) : null;
+}
+
+function isTrailingWord(word: string): boolean {
   return (
-    /^\d{1,2}$/.test(word) ||
     DISTRICT_NUMBER.test(word) ||
-    LOCALITY_WORDS.some((localityWord) => localityWord.startsWith(word))
+    parseArrondissement(word) !== null ||
+    TRAILING_WORDS.some((trailingWord) => trailingWord.startsWith(word))
   );
-}
-
-/** Lists `words`, then `words` without one more trailing locality word each time. */
-function listLocalityCuts(words: string[]): string[][] {
-  const cuts = [words];
-  for (let end = words.length - 1; end > 0 && isLocalityWord(words[end]); end -= 1) {
-    // In "rue de Paris", the city is the street's name.
-    if (!isStopWord(words[end - 1])) cuts.push(words.slice(0, end));
-  }
-  return cuts;
 }
 
 /** The house number is first, absent, last, or after a hotel's name, in order of preference. */
@@ -68,23 +76,45 @@ function listInterpretations(words: string[], postcode: string | null): StreetQu
   if (firstIndex === 0) addQuery(words.slice(1), houseNumbers[0]);
   addQuery(words, null);
   if (trailingNumber) addQuery(words.slice(0, -1), trailingNumber);
-  if (firstIndex > 0 && !words.slice(firstIndex + 1).every(isLocalityWord)) {
+  if (firstIndex > 0 && !words.slice(firstIndex + 1).every(isTrailingWord)) {
     addQuery(words.slice(firstIndex + 1), houseNumbers[firstIndex]);
   }
   return queries;
 }
 
-/** Lists the interpretations of `text`, best first; none if its postcode is outside Paris. */
-export function parseStreetQuery(text: string): StreetQuery[] {
-  if (text.trim().length > MAX_QUERY_LENGTH) return [];
-  const words = splitWords(text.trim());
-  const postcode = words.find((word) => POSTCODE.test(word)) ?? null;
-  if (postcode !== null && !PARIS_POSTCODE.test(postcode)) return [];
+/** Keeps what follows the street's type, for a wrong type or a hotel's name before it. */
+function dropStreetType(query: StreetQuery): StreetQuery[] {
+  const match = STREET_TYPE.exec(query.name);
+  if (!match) return [];
+  const name = query.name.slice(match.index + match[0].length);
+  return name.split(' ').every(isTrailingWord) ? [] : [{ ...query, name }];
+}
 
+/** Drops a leading city or postcode, and everything from a later postcode on. */
+function selectAddressWords(words: string[], postcode: string | null): string[] {
   const startIndex = words.findIndex((word) => word !== postcode && word !== 'paris');
   if (startIndex < 0) return [];
   const postcodeIndex = words.findIndex((word, index) => index > startIndex && word === postcode);
-  const addressWords = words.slice(startIndex, postcodeIndex < 0 ? undefined : postcodeIndex);
-  if (addressWords.length > MAX_WORD_COUNT || addressWords.every(parseHouseNumber)) return [];
-  return listLocalityCuts(addressWords).flatMap((cut) => listInterpretations(cut, postcode));
+  return words.slice(startIndex, postcodeIndex < 0 ? undefined : postcodeIndex);
+}
+
+/** Lists the interpretations of `text`, best first; none if its postcode is outside Paris. */
+export function parseStreetQuery(text: string): StreetQuery[] {
+  const trimmedText = text.trim();
+  if (trimmedText.length > MAX_QUERY_LENGTH) return [];
+  const allWords = splitWords(trimmedText);
+  const postcode = allWords.find((word) => POSTCODE.test(word)) ?? null;
+  if (postcode !== null && !PARIS_POSTCODE.test(postcode)) return [];
+  const words = selectAddressWords(allWords, postcode);
+  if (words.length > MAX_WORD_COUNT || words.every(parseHouseNumber)) return [];
+
+  const queries = listInterpretations(words, postcode);
+  let impliedPostcode = postcode;
+  for (let end = words.length - 1; end > 0 && isTrailingWord(words[end]); end -= 1) {
+    impliedPostcode ??= parseArrondissement(words[end]);
+    // In "rue de Paris", the city is the street's name.
+    if (words[end - 1] === 'de' && words[end - 2] !== 'ile') break;
+    queries.push(...listInterpretations(words.slice(0, end), impliedPostcode));
+  }
+  return [...queries, ...queries.flatMap(dropStreetType)];
 }
