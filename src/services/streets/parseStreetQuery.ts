@@ -27,7 +27,8 @@ export const PARIS_POSTCODE = /^75\d{3}$/;
 const DISTRICT_NUMBER = /^(\d{1,2}(e|er|em|eme|st|nd|rd|th)|75[01]\d?)$/;
 /** What follows a street's name, whole or still being typed. */
 const TRAILING_WORDS = ['75', 'paris', 'france', 'ile', 'de', 'arrondissement', 'cedex', 'street'];
-const STREET_TYPE = /\b(rue|av|ave|avenue|bd|blvd|boulevard|place|quai) /;
+/** Text up to a street's type, unless it holds a house number. */
+const STREET_TYPE_PREFIX = /^\D*?\b(rue|av|ave|avenue|bd|blvd|boulevard|place|quai) /;
 
 /** Applied in order to the normalized text. */
 const REWRITES: [pattern: RegExp, replacement: string][] = [
@@ -84,10 +85,8 @@ function listInterpretations(words: string[], postcode: string | null): StreetQu
 
 /** Keeps what follows the street's type, for a wrong type or a hotel's name before it. */
 function dropStreetType(query: StreetQuery): StreetQuery[] {
-  const match = STREET_TYPE.exec(query.name);
-  if (!match) return [];
-  const name = query.name.slice(match.index + match[0].length);
-  return name.split(' ').every(isTrailingWord) ? [] : [{ ...query, name }];
+  const name = query.name.replace(STREET_TYPE_PREFIX, '');
+  return name === query.name || name.split(' ').every(isTrailingWord) ? [] : [{ ...query, name }];
 }
 
 /** Drops a leading city or postcode, and everything from a later postcode on. */
