@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import { listLines } from '@/services/transit/lines';
-
 import { readStops } from '../gtfs/readStops';
 import { readCorrections } from '../network/readCorrections';
 import { buildAccessTable } from './buildAccessTable';
@@ -56,7 +54,7 @@ export async function buildGuidanceFiles({
   );
   const { accessCorrections, entranceNames, fares } = content;
   const layoutSources = { stopsById, pathways, positionRecords, entranceNames };
-  const lineServices = listLines().map((line) => [line.id, buildLineService(line, lineDays)]);
+  const lineServices = lines.map((line) => [line.id, buildLineService(line, lineDays)]);
   return {
     'platformAccess.json': formatJsonProperties(
       buildAccessTable(platforms, stationAccess, accessCorrections),

@@ -1,7 +1,9 @@
-import type { Line } from '@/models/transit';
 import type { BoundaryTrip, LineService } from '@/services/guidance/guidanceData';
+import { buildLineStrip } from '@/services/guidance/lineStrip';
+import { getLine } from '@/services/transit/lines';
 
 import type { FeedTrip } from '../gtfs/readTrips';
+import type { LineDefinition } from '../network/readCorrections';
 import type { LineDay } from './readLineDays';
 
 /** Times are rounded down, so that a rider on the platform at the time shown gets the train. */
@@ -38,13 +40,16 @@ function selectBoundaryTrips(trips: BoundaryTrip[]): BoundaryTrip[] {
   return trips.filter((trip) => selectedTrips.has(trip));
 }
 
-export function buildLineService(line: Line, lineDays: LineDay[]): LineService {
-  const stationIds = [...new Set(line.stationSequence.flat())];
+export function buildLineService(
+  { id, loopTerminusId }: LineDefinition,
+  lineDays: LineDay[],
+): LineService {
+  const stationIds = buildLineStrip(getLine(id)).map((row) => row.stationId);
   const entries = lineDays
-    .filter((lineDay) => lineDay.lineId === line.id)
+    .filter((lineDay) => lineDay.lineId === id)
     .map(({ dayType, trips }) => [
       dayType,
       selectBoundaryTrips(trips.map((trip) => toBoundaryTrip(trip, stationIds))),
     ]);
-  return { stationIds, trips: Object.fromEntries(entries) };
+  return { stationIds, loopTerminusId, trips: Object.fromEntries(entries) };
 }

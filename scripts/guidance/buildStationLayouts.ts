@@ -69,17 +69,22 @@ function buildArrivals(
   }));
 }
 
-function buildStationLayout(platforms: Platform[], sources: LayoutSources): StationLayout {
+function buildStationLayout(
+  stationId: string,
+  platforms: Platform[],
+  sources: LayoutSources,
+): StationLayout {
   const { pathways, entranceNames } = sources;
+  const convertStop = (stop: FeedStop): Entrance => toEntrance(stop, stationId, entranceNames);
   const connectedStops = platforms.flatMap((platform) => [
     ...listEntranceStops(platform, pathways),
     ...listExitStops(platform, pathways),
   ]);
   const entranceStops = [...new Set(connectedStops)].sort((left, right) =>
-    compareEntrances(toEntrance(left, entranceNames), toEntrance(right, entranceNames)),
+    compareEntrances(convertStop(left), convertStop(right)),
   );
   return {
-    entrances: entranceStops.map((stop) => toEntrance(stop, entranceNames)),
+    entrances: entranceStops.map(convertStop),
     departures: platforms
       .filter((platform) => platform.nextStationIds.size > 0)
       .map((platform) => ({
@@ -99,7 +104,7 @@ export function buildStationLayouts(
 ): Record<string, StationLayout> {
   const layouts: Record<string, StationLayout> = {};
   groupItems(platforms, ({ stop }) => stop.stationId).forEach((stationPlatforms, stationId) => {
-    const layout = buildStationLayout(stationPlatforms, sources);
+    const layout = buildStationLayout(stationId, stationPlatforms, sources);
     if (layout.entrances.length > 0) layouts[stationId] = layout;
   });
   return layouts;

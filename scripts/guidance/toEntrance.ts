@@ -14,6 +14,7 @@ const COORDINATE_DECIMALS = 5;
 function formatEntranceName(feedName: string, { placeholders, abbreviations }: NameRules): string {
   if (placeholders.includes(feedName)) return '';
   return feedName
+    .replace(/(?<=\p{Ll}\.)(?=\p{L})/gu, ' ')
     .replace(/\p{L}+\.?/gu, (word) => {
       const isInitial = /^\p{Lu}\.$/u.test(word);
       return isInitial ? word : (abbreviations[word.toLowerCase()] ?? word);
@@ -21,8 +22,10 @@ function formatEntranceName(feedName: string, { placeholders, abbreviations }: N
     .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }
 
-export function toEntrance(stop: FeedStop, nameRules: NameRules): Entrance {
+/** `stationId` differs from the stop's own for an entrance that two stations share. */
+export function toEntrance(stop: FeedStop, stationId: string, nameRules: NameRules): Entrance {
   return {
+    stationId,
     // The feed writes an absent number as an empty code or as 0.
     number: Number(stop.code) || null,
     name: formatEntranceName(cleanName(stop.name), nameRules),

@@ -16,6 +16,7 @@ export type BoardingPosition = 'front' | 'middle' | 'rear';
 
 /** A way between the street and a station. Some are one-way. */
 export interface Entrance extends Coordinate {
+  stationId: string;
   /** The number on the exit signs. Several entrances of a station can share one. */
   number: number | null;
   /** The street or landmark on the exit signs. Empty when the feed has none. */
@@ -42,11 +43,13 @@ export type ServiceWarning =
 
 /** The hints for one ride. A field is null where the data has nothing to say. */
 export interface RideGuidance {
-  /** Set when the rider comes from an address, a sight or another station through the street. */
+  /**
+   * Set when the rider comes from, or continues through, the street. When an indoor link joins the
+   * ride to the route's first or last walk, they are those of the linked station.
+   */
   entrance: Entrance | null;
-  /** Set when the rider continues through the street. */
   exit: Entrance | null;
-  /** The position nearest `exit` when that is set, and otherwise the next ride's platform. */
+  /** The position nearest the way onward: the exit, the link or the next ride's platform. */
   boardingPosition: BoardingPosition | null;
   boardingAccess: PlatformAccess;
   alightingAccess: PlatformAccess;

@@ -3,12 +3,17 @@ import type { Entrance } from '@/models/guidance';
 import type { RideLeg } from '@/models/route';
 import { computeDistanceMeters } from '@/services/geo/distance';
 
-import { getStationLayouts } from './guidanceData';
+import { getStationLayout } from './guidanceData';
 import { findArrivalPlatform, findDeparturePlatform } from './platforms';
 
 /** The entrances of a station that share a number and a name. */
 export interface StationExit extends Pick<Entrance, 'number' | 'name'> {
   passage: 'two_way' | 'exit_only' | 'entrance_only';
+}
+
+/** Equal for the entrances of a station that have the same sign. */
+export function getSignKey({ number, name }: Pick<Entrance, 'number' | 'name'>): string {
+  return `${number} ${name}`;
 }
 
 function isSigned({ number, name }: Entrance): boolean {
@@ -22,31 +27,45 @@ function findNearestOf(
   target: Coordinate,
 ): Entrance | null {
   const [nearest] = entranceIndexes
-    .map((index) => getStationLayouts()[stationId]!.entrances[index])
+    .map((index) => getStationLayout(stationId).entrances[index])
     .sort(
       (left, right) => computeDistanceMeters(left, target) - computeDistanceMeters(right, target),
     );
   return nearest && isSigned(nearest) ? nearest : null;
 }
 
-/** Considers only the entrances that lead in to the platform of `ride`. */
-export function findNearestEntrance(ride: RideLeg, origin: Coordinate): Entrance | null {
-  const entranceIndexes = findDeparturePlatform(ride)?.entranceIndexes ?? [];
-  return findNearestOf(ride.fromStationId, entranceIndexes, origin);
+/** Considers the ways in to the platform of `ride`, or to any platform of a linked station. */
+export function findNearestEntrance(
+  ride: RideLeg,
+  stationId: string,
+  origin: Coordinate,
+): Entrance | null {
+  const platforms =
+    stationId === ride.fromStationId
+      ? [findDeparturePlatform(ride)]
+      : getStationLayout(stationId).departures;
+  const entranceIndexes = platforms.flatMap((platform) => platform?.entranceIndexes ?? []);
+  return findNearestOf(stationId, entranceIndexes, origin);
 }
 
-/** Considers only the exits that lead out from the platform of `ride`. */
-export function findNearestExit(ride: RideLeg, destination: Coordinate): Entrance | null {
-  const exitIndexes = findArrivalPlatform(ride)?.exitIndexes ?? [];
-  return findNearestOf(ride.toStationId, exitIndexes, destination);
+/** Considers the ways out from the platform of `ride`, or from any platform of a linked station. */
+export function findNearestExit(
+  ride: RideLeg,
+  stationId: string,
+  destination: Coordinate,
+): Entrance | null {
+  const platforms =
+    stationId === ride.toStationId
+      ? [findArrivalPlatform(ride)]
+      : getStationLayout(stationId).arrivals;
+  const exitIndexes = platforms.flatMap((platform) => platform?.exitIndexes ?? []);
+  return findNearestOf(stationId, exitIndexes, destination);
 }
 
 /** Returns the signed exits of a station by number, the unnumbered ones last. */
 export function listStationExits(stationId: string): StationExit[] {
-  const layout = getStationLayouts()[stationId];
-  if (layout === undefined) return [];
-  const { entrances, departures, arrivals } = layout;
-  const signs = entrances.map(({ number, name }) => `${number} ${name}`);
+  const { entrances, departures, arrivals } = getStationLayout(stationId);
+  const signs = entrances.map(getSignKey);
   const inwardSigns = departures.flatMap((platform) =>
     platform.entranceIndexes.map((index) => signs[index]),
   );

@@ -40,7 +40,10 @@ export interface BoundaryTrip {
 }
 
 export interface LineService {
+  /** In the order of the line's strip. */
   stationIds: string[];
+  /** The terminus that trains run through, on a line that ends in a loop. */
+  loopTerminusId?: string;
   trips: Record<DayType, BoundaryTrip[]>;
 }
 
@@ -48,10 +51,14 @@ export const getAccessTable = createLazyGetter(
   () => require('@assets/data/platformAccess.json') as AccessTable,
 );
 
-/** By station id. A station with no entrance is absent. */
-export const getStationLayouts = createLazyGetter(
+const getStationLayouts = createLazyGetter(
   () => require('@assets/data/stationLayouts.json') as Record<string, StationLayout | undefined>,
 );
+
+/** The layout of a station with no entrance, such as a tram stop, is empty. */
+export function getStationLayout(stationId: string): StationLayout {
+  return getStationLayouts()[stationId] ?? { entrances: [], departures: [], arrivals: [] };
+}
 
 /** By line id. */
 export const getLineServices = createLazyGetter(

@@ -19,10 +19,15 @@ function countSharedEdges(graph: LineGraph, sequence: string[]): number {
   return sequence.filter((id, index) => graph.get(id)?.includes(sequence[index + 1])).length;
 }
 
+/** Positive when `sequence` runs down the edges that it shares with `graph`, negative when up. */
+function computeAgreement(graph: LineGraph, sequence: string[]): number {
+  return countSharedEdges(graph, sequence) - countSharedEdges(graph, [...sequence].reverse());
+}
+
 /** Follows the track that `sequence` shares with `graph`. With none, a terminus stays an end. */
 function orientSequence(graph: LineGraph, sequence: string[]): string[] {
   const reversed = [...sequence].reverse();
-  const agreement = countSharedEdges(graph, sequence) - countSharedEdges(graph, reversed);
+  const agreement = computeAgreement(graph, sequence);
   if (agreement !== 0) return agreement > 0 ? sequence : reversed;
   const startsAtSink = graph.get(sequence[0])?.length === 0;
   const endsAtSource = graph.has(reversed[0]) && listPredecessors(graph, reversed[0]).length === 0;
@@ -36,9 +41,13 @@ function addEdge(graph: LineGraph, fromId: string, toId: string): void {
   else graph.get(fromId)!.push(toId);
 }
 
+/** The first sequence keeps its direction, and the others follow it. */
 export function buildLineGraph(stationSequences: string[][]): LineGraph {
   const graph: LineGraph = new Map();
-  for (const sequence of [...stationSequences].sort((left, right) => right.length - left.length)) {
+  const pendingSequences = [...stationSequences];
+  while (pendingSequences.length > 0) {
+    const overlapIndex = pendingSequences.findIndex((ids) => computeAgreement(graph, ids) !== 0);
+    const [sequence] = pendingSequences.splice(Math.max(overlapIndex, 0), 1);
     orientSequence(graph, sequence).forEach((stationId, index, stationIds) => {
       if (!graph.has(stationId)) graph.set(stationId, []);
       if (index > 0) addEdge(graph, stationIds[index - 1], stationId);

@@ -1,5 +1,8 @@
 /** Lays a line out as one row per station, with its branches in parallel lanes. */
 import type { Line } from '@/models/transit';
+import { computeDistanceMeters, PARIS_CENTER } from '@/services/geo/distance';
+import { projectCoordinate } from '@/services/geo/mercator';
+import { getStation } from '@/services/transit/stations';
 
 import { buildLineGraph, listPredecessors, sortStations, type LineGraph } from './lineGraph';
 
@@ -8,77 +11,122 @@ export interface OneWayService {
   terminusId: string;
 }
 
-/** Lanes are numbered from the left, starting at 0. */
+/** A track between two consecutive rows. Lanes are numbered from the left, starting at 0. */
+export interface StripTrack {
+  topLane: number;
+  bottomLane: number;
+}
+
 export interface StripRow {
   stationId: string;
   lane: number;
-  /** The lanes of the tracks that reach the station from above, and that leave it downward. */
-  incomingLanes: number[];
-  outgoingLanes: number[];
-  /** The lanes of other branches that run past the row. */
-  passingLanes: number[];
+  /** The station's lane and those of the branches that run past it. */
+  laneCount: number;
+  /** All the tracks between the previous row and this one. */
+  tracksAbove: StripTrack[];
+  /** The number of tracks that reach the station from above, and that leave it downward. */
+  incomingCount: number;
+  outgoingCount: number;
   isTerminus: boolean;
   /** Set for a station on one side of a one-way loop. */
   oneWay: OneWayService | null;
 }
 
-type StripLine = Pick<Line, 'stationSequence' | 'patterns'>;
+/** A track that has left its upper station and has not yet reached `targetId`. */
+interface OpenTrack {
+  targetId: string;
+  lane: number;
+}
 
 function findEndStation(stationId: string, listNeighbors: (id: string) => string[]): string {
   const [neighborId] = listNeighbors(stationId);
   return neighborId === undefined ? stationId : findEndStation(neighborId, listNeighbors);
 }
 
-/** Returns the stations that trains leaving `stationId` call at next. */
-function listNextCalls({ patterns }: StripLine, stationId: string): string[] {
-  const nextIds = patterns.flatMap(({ stationIds }) =>
-    stationIds.filter((_, index) => stationIds[index - 1] === stationId),
-  );
-  return [...new Set(nextIds)];
+/** Returns the calls just before (`offset` -1) or after (1) a station, the busiest first. */
+function listAdjacentCalls({ patterns }: Line, stationId: string, offset: -1 | 1): string[] {
+  const adjacentIds = patterns
+    .filter(({ stationIds }) => stationIds.includes(stationId))
+    .sort((left, right) => right.trainsPerHour - left.trainsPerHour)
+    .flatMap(({ stationIds }) =>
+      stationIds.filter((_, index) => stationIds[index - offset] === stationId),
+    );
+  return [...new Set(adjacentIds)];
 }
 
-function findOneWayService(
-  line: StripLine,
+function classifyStation(
+  line: Line,
   graph: LineGraph,
   stationId: string,
-): OneWayService | null {
-  const nextIds = listNextCalls(line, stationId);
-  if (nextIds.length !== 1) return null;
-  return graph.get(stationId)!.includes(nextIds[0])
-    ? { direction: 'down', terminusId: findEndStation(stationId, (id) => graph.get(id)!) }
-    : {
-        direction: 'up',
-        terminusId: findEndStation(stationId, (id) => listPredecessors(graph, id)),
-      };
+): Pick<StripRow, 'isTerminus' | 'oneWay'> {
+  const listAbove = (id: string): string[] => listPredecessors(graph, id);
+  const listBelow = (id: string): string[] => graph.get(id)!;
+  const previousIds = listAdjacentCalls(line, stationId, -1);
+  const nextIds = listAdjacentCalls(line, stationId, 1);
+  // Regular trains can all turn back short of the end of the track.
+  const isTerminus =
+    listBelow(stationId).length === 0 ||
+    listAbove(stationId).length === 0 ||
+    new Set([...previousIds, ...nextIds]).size === 1;
+  if (isTerminus || nextIds.length === 0 || nextIds.some((id) => previousIds.includes(id))) {
+    return { isTerminus, oneWay: null };
+  }
+  const direction = listBelow(stationId).includes(nextIds[0]) ? 'down' : 'up';
+  const terminusId = findEndStation(stationId, direction === 'down' ? listBelow : listAbove);
+  return { isTerminus, oneWay: { direction, terminusId } };
 }
 
-export function buildLineStrip(line: StripLine): StripRow[] {
-  const graph = buildLineGraph(line.stationSequence);
-  /** The station that each lane's track leads to; null for a free lane. */
-  const laneTargets: (string | null)[] = [];
+/** The top of the strip is the Paris end of a train line, and the north or west end of others. */
+function orientTrunk({ mode }: Line, stationIds: string[]): string[] {
+  const [start, end] = [stationIds[0], stationIds[stationIds.length - 1]].map((stationId) => {
+    const station = getStation(stationId);
+    const { x, y } = projectCoordinate(station);
+    return mode === 'train' ? computeDistanceMeters(station, PARIS_CENTER) : x + y;
+  });
+  return start <= end ? stationIds : [...stationIds].reverse();
+}
 
-  function listLanes(isMatch: (targetId: string | null) => boolean): number[] {
-    return laneTargets.flatMap((targetId, lane) => (isMatch(targetId) ? lane : []));
+/** A branch that starts at this station takes the lane to the right of the track that it joins. */
+function findLane(graph: LineGraph, openTracks: OpenTrack[], stationId: string): number {
+  for (let id: string | undefined = stationId; id !== undefined; id = graph.get(id)![0]) {
+    const trackIndex = openTracks.findIndex((track) => track.targetId === id);
+    if (trackIndex >= 0) return id === stationId ? trackIndex : trackIndex + 1;
   }
+  return openTracks.length;
+}
 
-  function findFreeLane(minLane: number): number {
-    const lane = laneTargets.indexOf(null, minLane);
-    return lane < 0 ? laneTargets.length : lane;
-  }
+export function buildLineStrip(line: Line): StripRow[] {
+  const [trunk, ...branches] = [...line.stationSequence].sort(
+    (left, right) => right.length - left.length,
+  );
+  const graph = buildLineGraph([orientTrunk(line, trunk), ...branches]);
+  let openTracks: OpenTrack[] = [];
 
   return sortStations(graph).map((stationId) => {
-    const incomingLanes = listLanes((targetId) => targetId === stationId);
-    const passingLanes = listLanes((targetId) => targetId !== null && targetId !== stationId);
-    const lane = incomingLanes[0] ?? findFreeLane(0);
-    for (const incomingLane of incomingLanes) laneTargets[incomingLane] = null;
-    const outgoingLanes = graph.get(stationId)!.map((successorId) => {
-      const outgoingLane = findFreeLane(lane);
-      laneTargets[outgoingLane] = successorId;
-      return outgoingLane;
-    });
-    const isTerminus = incomingLanes.length === 0 || outgoingLanes.length === 0;
-    const isBesideAnotherTrack = !isTerminus && passingLanes.length > 0;
-    const oneWay = isBesideAnotherTrack ? findOneWayService(line, graph, stationId) : null;
-    return { stationId, lane, incomingLanes, outgoingLanes, passingLanes, isTerminus, oneWay };
+    const lane = findLane(graph, openTracks, stationId);
+    const passingTracks = openTracks.filter((track) => track.targetId !== stationId);
+    const outgoingTracks = graph.get(stationId)!.map((targetId) => ({ targetId, lane }));
+
+    function getRowLane(track: OpenTrack): number {
+      const passingIndex = passingTracks.indexOf(track);
+      if (passingIndex < 0) return lane;
+      return passingIndex < lane ? passingIndex : passingIndex + 1;
+    }
+
+    const row = {
+      stationId,
+      lane,
+      laneCount: passingTracks.length + 1,
+      tracksAbove: openTracks.map((track) => ({
+        topLane: track.lane,
+        bottomLane: getRowLane(track),
+      })),
+      incomingCount: openTracks.length - passingTracks.length,
+      outgoingCount: outgoingTracks.length,
+      ...classifyStation(line, graph, stationId),
+    };
+    openTracks = passingTracks.map((track) => ({ ...track, lane: getRowLane(track) }));
+    openTracks.splice(lane, 0, ...outgoingTracks);
+    return row;
   });
 }

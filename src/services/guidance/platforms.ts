@@ -1,10 +1,10 @@
 /** Finds the platforms of a ride. The adjacent call gives the direction of travel. */
 import type { RideLeg } from '@/models/route';
 
-import { getStationLayouts, type ArrivalPlatform, type DeparturePlatform } from './guidanceData';
+import { getStationLayout, type ArrivalPlatform, type DeparturePlatform } from './guidanceData';
 
 export function findDeparturePlatform(ride: RideLeg): DeparturePlatform | undefined {
-  return getStationLayouts()[ride.fromStationId]?.departures.find(
+  return getStationLayout(ride.fromStationId).departures.find(
     ({ lineId, nextStationIds }) =>
       lineId === ride.lineId && nextStationIds.includes(ride.stationIds[1]),
   );
@@ -12,7 +12,7 @@ export function findDeparturePlatform(ride: RideLeg): DeparturePlatform | undefi
 
 export function findArrivalPlatform(ride: RideLeg): ArrivalPlatform | undefined {
   const previousStationId = ride.stationIds[ride.stationIds.length - 2];
-  return getStationLayouts()[ride.toStationId]?.arrivals.find(
+  return getStationLayout(ride.toStationId).arrivals.find(
     ({ lineId, previousStationIds }) =>
       lineId === ride.lineId && previousStationIds.includes(previousStationId),
   );

@@ -6,40 +6,63 @@ import { isStreetTransfer } from '@/services/fares/tariff';
 import { getStation } from '@/services/transit/stations';
 
 import { getPlatformAccess } from './accessibility';
-import { findExitPosition, findTransferPosition } from './boardingPosition';
+import { findExitPosition, findLinkPosition, findTransferPosition } from './boardingPosition';
 import { findNearestEntrance, findNearestExit } from './entrances';
 import { getServiceTime } from './serviceDay';
 import { findServiceSpan, findServiceWarning } from './serviceSpans';
 
 type Wayfinding = Pick<RideGuidance, 'entrance' | 'exit' | 'boardingPosition'>;
 
+/** A walk in the street between an entrance of `stationId` and `target`. */
+interface StreetWalk {
+  stationId: string;
+  target: Coordinate;
+}
+
 /**
- * Returns where the rider goes by street at one end of a ride, or null if they stay indoors or
- * that end is the requested station. `linkEnd` names the far end of `adjacentLeg`.
+ * Follows `outwardLegs` away from a ride's end at `stationId`; `farEnd` names each leg's far end.
+ * Returns null if the rider reaches another ride or the requested station without going outside.
  */
-function findStreetTarget(
-  adjacentLeg: Leg | undefined,
-  linkEnd: 'fromStationId' | 'toStationId',
+function findStreetWalk(
+  stationId: string,
+  outwardLegs: Leg[],
+  farEnd: 'fromStationId' | 'toStationId',
   routeEnd: Place,
-): Coordinate | null {
-  if (adjacentLeg === undefined) return routeEnd.kind === 'station' ? null : routeEnd;
-  if (adjacentLeg.type !== 'walk' && !isStreetTransfer(adjacentLeg)) return null;
-  const stationId = adjacentLeg[linkEnd];
-  return stationId === null ? routeEnd : getStation(stationId);
+): StreetWalk | null {
+  if (outwardLegs.length === 0) {
+    return routeEnd.kind === 'station' ? null : { stationId, target: routeEnd };
+  }
+  const [leg, ...fartherLegs] = outwardLegs;
+  const farStationId = leg[farEnd];
+  if (leg.type === 'ride') return null;
+  if (farStationId === null) return { stationId, target: routeEnd };
+  if (leg.type === 'walk' || isStreetTransfer(leg))
+    return { stationId, target: getStation(farStationId) };
+  return findStreetWalk(farStationId, fartherLegs, farEnd, routeEnd);
 }
 
 function buildWayfinding(route: Route, ride: RideLeg, legIndex: number): Wayfinding {
-  const { legs, originPlace, destPlace } = route;
-  const origin = findStreetTarget(legs[legIndex - 1], 'fromStationId', originPlace);
-  const destination = findStreetTarget(legs[legIndex + 1], 'toStationId', destPlace);
-  const entrance = origin && findNearestEntrance(ride, origin);
-  const exit = destination && findNearestExit(ride, destination);
-  const isLeavingStation = destination !== null || legIndex === legs.length - 1;
-  if (isLeavingStation) return { entrance, exit, boardingPosition: findExitPosition(ride, exit) };
+  const earlierLegs = route.legs.slice(0, legIndex).reverse();
+  const laterLegs = route.legs.slice(legIndex + 1);
+  const walkIn = findStreetWalk(
+    ride.fromStationId,
+    earlierLegs,
+    'fromStationId',
+    route.originPlace,
+  );
+  const walkOut = findStreetWalk(ride.toStationId, laterLegs, 'toStationId', route.destPlace);
+  const entrance = walkIn && findNearestEntrance(ride, walkIn.stationId, walkIn.target);
+  const exit = walkOut && findNearestExit(ride, walkOut.stationId, walkOut.target);
 
-  const nextRide = legs.slice(legIndex + 1).find((leg) => leg.type === 'ride');
-  const boardingPosition = nextRide ? findTransferPosition(ride, nextRide) : null;
-  return { entrance, exit, boardingPosition };
+  function findBoardingPosition(): Wayfinding['boardingPosition'] {
+    const [nextLeg, secondLeg] = laterLegs;
+    if (nextLeg?.type !== 'transfer' || isStreetTransfer(nextLeg))
+      return findExitPosition(ride, exit);
+    if (secondLeg?.type === 'ride') return findTransferPosition(ride, secondLeg);
+    return findLinkPosition(ride, nextLeg.toStationId);
+  }
+
+  return { entrance, exit, boardingPosition: findBoardingPosition() };
 }
 
 /** Returns the hints for each leg of `route`, for a rider who sets off at `now`. */

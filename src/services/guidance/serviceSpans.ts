@@ -24,7 +24,7 @@ const NEAR_LAST_MINUTES = 30;
 const MINUTES_PER_DAY = 24 * 60;
 const MIN_NIGHT_BREAK_MINUTES = 45;
 /** Trains that end short of a terminus are listed when they extend its span by more than this. */
-const SHORT_TURN_MARGIN_MINUTES = 45;
+const SHORT_TURN_MARGIN_MINUTES = 10;
 /** A destination served for a shorter time is a depot run or a one-off extension. */
 const MIN_REGULAR_SPAN_MINUTES = 180;
 
@@ -67,13 +67,17 @@ export function findServiceSpan(departure: Departure, destinationId: string): Se
 
 /**
  * Returns the span towards each terminus, and towards a station short of one when trains reach it
- * much earlier or later, as during night works.
+ * earlier or later, as during night works.
  */
 export function listDestinationSpans(departure: Departure): DestinationSpan[] {
-  const trips = listOnwardTrips(departure);
+  const service = getLineServices()[departure.lineId];
+  const trips = listOnwardTrips(departure).map(({ minute, stationIds }) => {
+    const loopIndex = stationIds.findIndex((id) => id === service.loopTerminusId);
+    return { minute, stationIds: loopIndex < 0 ? stationIds : stationIds.slice(0, loopIndex + 1) };
+  });
   const destinationIds = new Set(trips.map(({ stationIds }) => stationIds[stationIds.length - 1]));
-  const spans = getLineServices()
-    [departure.lineId].stationIds.filter((stationId) => destinationIds.has(stationId))
+  const spans = service.stationIds
+    .filter((stationId) => destinationIds.has(stationId))
     .map((destinationId) => ({ destinationId, ...computeSpanTo(trips, destinationId)! }))
     .filter((span) => span.lastMinute - span.firstMinute >= MIN_REGULAR_SPAN_MINUTES);
 

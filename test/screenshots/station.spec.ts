@@ -1,0 +1,42 @@
+import { formatLineName } from '@/i18n/format';
+
+import { openPlace } from '../e2e/mapActions';
+import { getLineByName } from '../support/network';
+import { test } from './screenshotTest';
+
+const SECTIONS = ['hours', 'exits', 'accessibility'];
+
+/** A station near each line's junctions. */
+const STATION_BY_LINE = {
+  '7': 'Maison Blanche',
+  '7bis': 'Bolivar',
+  '10': "Porte d'Auteuil",
+  '13': 'Brochant',
+  A: 'Maisons-Laffitte',
+  D: 'Grigny Centre',
+  T3a: 'Balard',
+  CDGVAL: 'Parking PX',
+};
+
+test('the cards of a station', async ({ app, page, captureScreen }) => {
+  await app.launchWith();
+  await openPlace(app, 'Châtelet - Les Halles');
+  await app.pressButton('map:sheet.expand');
+  await captureScreen('station-cards');
+  for (const section of SECTIONS) {
+    const row = page.getByRole('button', { name: app.getText(`station:${section}.title`) });
+    await row.click();
+    await captureScreen(`station-${section}`);
+    await row.click();
+  }
+});
+
+for (const [shortName, stationName] of Object.entries(STATION_BY_LINE)) {
+  test(`the strip of line ${shortName}`, async ({ app, page, captureScreen }) => {
+    await app.launchWith();
+    await openPlace(app, stationName);
+    const name = formatLineName(app.i18n, getLineByName(shortName));
+    await page.getByRole('button', { name, exact: true }).click();
+    await captureScreen(`line-${shortName}`);
+  });
+}
