@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { INITIAL_CAMERA, MAX_OFFLINE_ZOOM, MAX_ONLINE_ZOOM, MIN_ZOOM } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
 import type { Camera, MapOverlay, StreetMapHandle } from '@/models/map';
-import { centerCamera, changeZoom, type MapArea } from '@/services/map/camera';
+import { framePoint, reframeAtZoom } from '@/services/geo/framing';
+import { projectCoordinate } from '@/services/geo/mercator';
+import type { MapArea } from '@/services/map/camera';
 import { fitOverlay } from '@/services/map/overlayCamera';
+import { projectCamera, unprojectCamera } from '@/services/tiles/streetCamera';
 
 import { useConnectivityStore, useMapStore, useToastStore } from './useStores';
 
@@ -39,7 +42,8 @@ export function useMapCamera(area: MapArea, isVisible: boolean): MapCamera {
   }
 
   function showCoordinate(target: Coordinate): void {
-    moveCamera(centerCamera(target, Math.max(camera.zoom, MAX_OFFLINE_ZOOM), area.insets));
+    const zoom = Math.max(camera.zoom, MAX_OFFLINE_ZOOM);
+    moveCamera(unprojectCamera(framePoint(projectCoordinate(target), zoom, area.insets)));
   }
 
   function reportZoomLimit(): void {
@@ -51,7 +55,7 @@ export function useMapCamera(area: MapArea, isVisible: boolean): MapCamera {
     const requestedZoom = Math.round(camera.zoom) + zoomDelta;
     if (requestedZoom > maxZoom) reportZoomLimit();
     const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, requestedZoom));
-    moveCamera(changeZoom(camera, zoom, area.insets));
+    moveCamera(unprojectCamera(reframeAtZoom(projectCamera(camera), zoom, area.insets)));
   }
 
   const frameOverlay = useEffectEvent((target: MapOverlay) =>

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
-import { MetroDiagram } from '@/components/diagram/MetroDiagram';
+import { MetroDiagram, type MetroDiagramHandle } from '@/components/diagram/MetroDiagram';
 import { LocateButton } from '@/components/location/LocateButton';
 import { LocationProblemDialog } from '@/components/location/LocationProblemDialog';
 import { CategoryChips } from '@/components/map/CategoryChips';
@@ -35,6 +35,7 @@ export function MapScreen(): ReactElement {
   const hasSheet = selectedPlace !== null || overlay?.type === 'category';
   const { area, sheetLayout } = useMapLayout(hasSheet ? 'sheet' : overlay ? 'bar' : 'search');
   const mapCamera = useMapCamera(area, isFocused);
+  const diagramRef = useRef<MetroDiagramHandle>(null);
 
   const [fixCount, setFixCount] = useState(0);
   const userPosition = useUserPosition(isFocused && !isDiagram, fixCount);
@@ -58,6 +59,10 @@ export function MapScreen(): ReactElement {
     });
     return () => subscription.remove();
   }, [isFocused, hasSheet, selectedPlace, selectPlace, clearOverlay]);
+
+  function zoomBy(zoomDelta: number): void {
+    (isDiagram ? diagramRef.current : mapCamera)?.zoomBy(zoomDelta);
+  }
 
   function planRoute(endpoint: RouteEndpoint, place: Place): void {
     setEndpoint(endpoint, place);
@@ -94,10 +99,11 @@ export function MapScreen(): ReactElement {
     <View style={styles.screen}>
       {isDiagram ? (
         <MetroDiagram
+          ref={diagramRef}
           selectedPlace={selectedPlace ?? (overlay?.type === 'quiz' ? overlay.place : null)}
           route={overlay?.type === 'route' ? overlay.route : null}
           highlightedLineId={overlay?.type === 'line' ? overlay.lineId : null}
-          insets={area.insets}
+          area={area}
           onSelectStation={(station) => selectPlace(toStationPlace(station))}
           onPressBackground={() => selectPlace(null)}
         />
@@ -109,19 +115,15 @@ export function MapScreen(): ReactElement {
         sheetLift={sheetLayout.lift}
         buttons={
           <>
-            {!isDiagram && (
-              <ZoomControls
-                onZoomIn={() => mapCamera.zoomBy(1)}
-                onZoomOut={() => mapCamera.zoomBy(-1)}
-              />
-            )}
+            <ZoomControls onZoomIn={() => zoomBy(1)} onZoomOut={() => zoomBy(-1)} />
             <LocateButton request={locationRequest} />
           </>
         }
       >
         {renderPanel()}
       </MapControls>
-      {selectedPlace && (
+      {/* A sheet measures its container, which has no size while another screen hides it. */}
+      {isFocused && selectedPlace && (
         <PlaceSheet
           place={selectedPlace}
           layout={sheetLayout}
@@ -129,7 +131,7 @@ export function MapScreen(): ReactElement {
           onSelectLine={navigation.openLine}
         />
       )}
-      {!selectedPlace && overlay?.type === 'category' && (
+      {isFocused && !selectedPlace && overlay?.type === 'category' && (
         <CategorySheet category={overlay.category} layout={sheetLayout} />
       )}
       <LocationProblemDialog request={locationRequest} />

@@ -2,7 +2,7 @@
 import { PIN_FRAME } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
 import type { Language } from '@/models/language';
-import type { MarkerSymbol, PinCategory } from '@/models/map';
+import type { Frame, MarkerSymbol, PinCategory } from '@/models/map';
 import type { Place } from '@/models/place';
 import type { Line } from '@/models/transit';
 import { projectCoordinate, type WorldPoint } from '@/services/geo/mercator';
@@ -24,6 +24,10 @@ const LOCATION_SIZE = 44;
 /** The `map` size of LineBadge. */
 const BADGE_HEIGHT = 16;
 
+function createCenteredFrame(width: number, height: number): Frame {
+  return { left: -width / 2, top: -height / 2, width, height };
+}
+
 export function createCandidate(
   { x, y }: WorldPoint,
   place: Place,
@@ -31,19 +35,8 @@ export function createCandidate(
   size: number,
   labelSides = DEFAULT_LABEL_SIDES,
 ): MarkerCandidate {
-  const symbolFrame = { left: -size / 2, top: -size / 2, width: size, height: size };
+  const symbolFrame = createCenteredFrame(size, size);
   return { id: getPlaceKey(place), x, y, symbol, symbolFrame, place, labelSides };
-}
-
-function createUnlabeledCandidate(
-  { x, y }: WorldPoint,
-  id: string,
-  symbol: MarkerSymbol,
-  width: number,
-  height: number,
-): MarkerCandidate {
-  const symbolFrame = { left: -width / 2, top: -height / 2, width, height };
-  return { id, x, y, symbol, symbolFrame, place: null, labelSides: '' };
 }
 
 export function createStationCandidate(
@@ -86,26 +79,31 @@ export function createPinCandidate(
   return { ...createCandidate(point, place, { type: 'pin', category }, 0), symbolFrame: PIN_FRAME };
 }
 
+export function getBadgeFrame(line: Line, fontScale: number): Frame {
+  const height = BADGE_HEIGHT * fontScale;
+  return createCenteredFrame(height * Math.max(1, 0.4 * (line.shortName.length + 1)), height);
+}
+
 /** `badgeIndex` tells the badges of one line apart. */
 export function createBadgeCandidate(
-  point: WorldPoint,
+  { x, y }: WorldPoint,
   line: Line,
   badgeIndex: number,
   fontScale: number,
 ): MarkerCandidate {
-  const height = BADGE_HEIGHT * fontScale;
-  const width = height * Math.max(1, 0.4 * (line.shortName.length + 1));
+  const id = `line:${line.id}:${badgeIndex}`;
   const symbol = { type: 'line', lineId: line.id } as const;
-  return createUnlabeledCandidate(point, `line:${line.id}:${badgeIndex}`, symbol, width, height);
+  const symbolFrame = getBadgeFrame(line, fontScale);
+  return { id, x, y, symbol, symbolFrame, place: null, labelSides: '' };
 }
 
 export function createLocationCandidate(position: Coordinate): MarkerCandidate {
-  const point = projectCoordinate(position);
-  return createUnlabeledCandidate(
-    point,
-    'location',
-    { type: 'location' },
-    LOCATION_SIZE,
-    LOCATION_SIZE,
-  );
+  return {
+    ...projectCoordinate(position),
+    id: 'location',
+    symbol: { type: 'location' },
+    symbolFrame: createCenteredFrame(LOCATION_SIZE, LOCATION_SIZE),
+    place: null,
+    labelSides: '',
+  };
 }

@@ -1,10 +1,13 @@
-import { MAX_OFFLINE_ZOOM } from '@/constants/mapStyle';
+import { MAX_OFFLINE_ZOOM, MIN_ZOOM } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
 import type { Camera, MapOverlay } from '@/models/map';
 import { computeDistanceMeters } from '@/services/geo/distance';
+import { frameBounds } from '@/services/geo/framing';
+import { projectCoordinate } from '@/services/geo/mercator';
 import { listPois } from '@/services/pois/pois';
+import { unprojectCamera } from '@/services/tiles/streetCamera';
 
-import { fitCamera, type MapArea } from './camera';
+import { computeBounds, type MapArea } from './camera';
 import { getHighlight } from './highlight';
 
 /** A category is framed on this many of its places, the nearest to the current view. */
@@ -33,5 +36,9 @@ function listFramedCoordinates(overlay: MapOverlay, center: Coordinate): Coordin
 /** Returns the camera that shows `overlay` whole, on bundled tiles. */
 export function fitOverlay(overlay: MapOverlay, currentCamera: Camera, area: MapArea): Camera {
   const coordinates = listFramedCoordinates(overlay, currentCamera.center);
-  return coordinates.length > 0 ? fitCamera(coordinates, area, MAX_OFFLINE_ZOOM) : currentCamera;
+  if (coordinates.length === 0) return currentCamera;
+  const bounds = computeBounds(coordinates.map(projectCoordinate));
+  return unprojectCamera(
+    frameBounds(bounds, area, { minZoom: MIN_ZOOM, maxZoom: MAX_OFFLINE_ZOOM }),
+  );
 }
