@@ -1,8 +1,9 @@
 import type { Coordinate } from '@/models/geo';
-import type { Station, Track } from '@/models/transit';
+import type { Track } from '@/models/transit';
 import { computeDistanceMeters } from '@/services/geo/distance';
 
 import type { Rail } from './findRails';
+import { locateStationOnRails } from './locateStations';
 import { measurePolyline, roundCoordinate, simplifyPolyline, subdividePolyline } from './polyline';
 
 const SIMPLIFICATION_TOLERANCE_METERS = 3;
@@ -27,12 +28,12 @@ function bendStartToStation(polyline: Coordinate[], station: Coordinate): Coordi
   });
 }
 
-/** Returns the simplified rail, starting and ending exactly on its stations. */
-export function buildTrack(rail: Rail, stationsById: Map<string, Station>): Track {
+/** Returns the simplified rail, joined exactly to the line's other rails at both stations. */
+export function buildTrack(rail: Rail, lineRails: Rail[]): Track {
   const { lineId, fromStationId, toStationId, polyline } = rail;
   let points = subdividePolyline(polyline, BEND_SEGMENT_METERS);
   for (const stationId of [fromStationId, toStationId]) {
-    points = bendStartToStation(points, stationsById.get(stationId)!).reverse();
+    points = bendStartToStation(points, locateStationOnRails(stationId, lineRails)).reverse();
   }
   const coordinates = simplifyPolyline(points, SIMPLIFICATION_TOLERANCE_METERS);
   return { lineId, fromStationId, toStationId, coordinates: coordinates.map(roundCoordinate) };

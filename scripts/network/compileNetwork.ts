@@ -41,14 +41,16 @@ function buildLine(line: FeedLine, edges: Edge[], stationsById: Map<string, Stat
 
 export function compileNetwork(sources: NetworkSources): CompiledNetwork {
   const { feed } = sources;
-  const geometry = { centersByStationId: findStationCenters(feed), shapesById: feed.shapesById };
   const rails: Rail[] = [];
   const edges: Edge[] = [];
+  const tracks: Track[] = [];
   for (const line of feed.lines) {
     const hops = listHops(line.trips);
-    const lineRails = findRails(hops, geometry);
+    const centersByStationId = findStationCenters(line, feed);
+    const lineRails = findRails(hops, { centersByStationId, shapesById: feed.shapesById });
     rails.push(...lineRails);
     edges.push(...hops.map((hop) => buildEdge(hop, lineRails)));
+    tracks.push(...lineRails.map((rail) => buildTrack(rail, lineRails)));
   }
   const stations = buildStations(sources, rails);
   const stationsById = new Map(stations.map((station) => [station.id, station]));
@@ -57,7 +59,7 @@ export function compileNetwork(sources: NetworkSources): CompiledNetwork {
     lines: feed.lines.map((line) => buildLine(line, edges, stationsById)),
     edges,
     transfers: buildTransfers(feed, stations),
-    tracks: rails.map((rail) => buildTrack(rail, stationsById)),
+    tracks,
     metadata: { serviceDate: feed.serviceDate },
   };
 }

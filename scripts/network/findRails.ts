@@ -28,7 +28,7 @@ export interface RailPath {
 }
 
 /** A shape that passes farther than this from a station's center does not serve it. */
-const MAX_STATION_OFFSET_METERS = 1000;
+const MAX_STATION_OFFSET_METERS = 500;
 /** How much longer than an express hop the same stretch can measure through every station. */
 const MAX_LENGTH_RATIO = 1.1;
 const MAX_LENGTH_RATIO_WITHOUT_SHAPE = 1.6;

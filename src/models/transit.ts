@@ -77,6 +77,7 @@ export interface Track {
   lineId: string;
   fromStationId: string;
   toStationId: string;
+  /** Ends at the line's own platforms, which in an interchange are off the station's position. */
   coordinates: Coordinate[];
 }
 

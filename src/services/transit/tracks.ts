@@ -4,7 +4,7 @@ import { createLazyGetter } from '@/utils/createLazyGetter';
 
 import { listPassedStationIds } from './edges';
 
-/** Returns one track per line and pair of adjacent stations. It starts and ends on the stations. */
+/** Returns one track per line and pair of adjacent stations. A line's tracks join exactly. */
 export const listTracks = createLazyGetter(() => require('@assets/data/tracks.json') as Track[]);
 
 function getDirectedTrack(lineTracks: Track[], fromStationId: string, toStationId: string): Track {
