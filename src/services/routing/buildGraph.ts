@@ -4,9 +4,11 @@ import type { SlicedTask } from '@/utils/runInSlices';
 import { addArc, addVertexPair, type RoutingGraph, type VertexPair } from './graph';
 import { visitPatternRides } from './visitPatternRides';
 
+type GraphStation = Pick<Station, 'id' | 'lineIds'>;
+
 export interface TransitNetwork {
-  stations: readonly Station[];
-  lines: readonly Line[];
+  stations: readonly GraphStation[];
+  lines: readonly Pick<Line, 'id' | 'patterns'>[];
   transfers: readonly Transfer[];
 }
 
@@ -16,7 +18,7 @@ function getPlatform(graph: RoutingGraph, stationId: string, lineId: string): Ve
   return graph.verticesByStationId.get(stationId)!.platformsByLineId.get(lineId)!;
 }
 
-function addStation(graph: RoutingGraph, { id, lineIds }: Station): void {
+function addStation(graph: RoutingGraph, { id, lineIds }: GraphStation): void {
   const { startIndex, endIndex } = addVertexPair(graph, id, null);
   const platformsByLineId = new Map<string, VertexPair>();
   for (const lineId of lineIds) {

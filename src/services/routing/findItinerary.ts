@@ -44,13 +44,11 @@ export function findItinerary({
     stations: NearbyStation[],
     side: keyof VertexPair,
   ): (PathEnd & NearbyStation)[] {
-    return stations
-      .map((nearby) => ({
-        ...nearby,
-        vertexIndex: graph.verticesByStationId.get(nearby.station.id)![side],
-        cost: convertSecondsToCost(nearby.walkMinutes * 60 * walkCostFactor),
-      }))
-      .filter(({ vertexIndex }) => blockedVertices[vertexIndex] === 0);
+    return stations.map((nearby) => ({
+      ...nearby,
+      vertexIndex: graph.verticesByStationId.get(nearby.station.id)![side],
+      cost: convertSecondsToCost(nearby.walkMinutes * 60 * walkCostFactor),
+    }));
   }
 
   const sources = listPathEnds(originStations, 'startIndex');

@@ -1,7 +1,9 @@
-/** Bidirectional Dijkstra, from several sources to several targets. */
+/** Bidirectional Dijkstra, from several sources to several targets. The directions take turns. */
 import FlatQueue from 'flatqueue';
 
-import type { Arc, RoutingGraph } from './graph';
+import { findMinimum } from '@/utils/findMinimum';
+
+import type { Arc, RoutingGraph, Vertex } from './graph';
 
 export interface PathEnd {
   vertexIndex: number;
@@ -10,8 +12,9 @@ export interface PathEnd {
 }
 
 export interface PathQuery {
-  /** No vertex is both a source and a target. */
+  /** Entry vertices. */
   sources: PathEnd[];
+  /** Exit vertices. */
   targets: PathEnd[];
   /** 1 at the index of each vertex that the path must not use. */
   blockedVertices?: Uint8Array;
@@ -25,73 +28,120 @@ export interface Path {
   cost: number;
 }
 
+/** The state of one direction. */
 interface Frontier {
+  isForward: boolean;
   queue: FlatQueue<number>;
-  /** The lowest cost known for each vertex. */
+  /** The cost of the last vertex taken from the queue. No later one costs less. */
+  settledCost: number;
+  /** The lowest cost known for each vertex, and the vertex that it was reached from. */
   costs: Int32Array;
-  /** The arc that gave each vertex its cost. Absent for the ends. */
-  parentArcs: (Arc | undefined)[];
+  parentIndexes: Int32Array;
+}
+
+interface Search {
+  vertices: Vertex[];
+  blockedVertices: Uint8Array;
+  transferSurcharge: number;
+  /** The best complete path so far, and the vertex at which its two halves meet. */
+  bestCost: number;
+  meetingIndex: number;
 }
 
 const UNREACHED_COST = 2 ** 30;
+const NO_VERTEX = -1;
 
-function createFrontier(vertexCount: number, ends: PathEnd[]): Frontier {
+function createFrontier(search: Search, ends: PathEnd[], isForward: boolean): Frontier {
   const queue = new FlatQueue<number>();
-  const costs = new Int32Array(vertexCount).fill(UNREACHED_COST);
+  const costs = new Int32Array(search.vertices.length).fill(UNREACHED_COST);
+  const parentIndexes = new Int32Array(search.vertices.length).fill(NO_VERTEX);
   for (const { vertexIndex, cost } of ends) {
+    if (search.blockedVertices[vertexIndex] === 1) continue;
     costs[vertexIndex] = cost;
     queue.push(vertexIndex, cost);
   }
-  return { queue, costs, parentArcs: new Array(vertexCount) };
+  return { isForward, queue, settledCost: 0, costs, parentIndexes };
 }
 
-function traceArcs(forward: Frontier, backward: Frontier, meetingIndex: number): Arc[] {
-  const arcs: Arc[] = [];
-  for (let arc = forward.parentArcs[meetingIndex]; arc; arc = forward.parentArcs[arc.fromIndex]) {
-    arcs.unshift(arc);
+function relaxArcs(
+  search: Search,
+  frontier: Frontier,
+  opposite: Frontier,
+  vertexIndex: number,
+): void {
+  const { vertices, blockedVertices, transferSurcharge } = search;
+  const { isForward, costs, settledCost } = frontier;
+  const vertex = vertices[vertexIndex];
+
+  for (const arc of isForward ? vertex.outgoingArcs : vertex.incomingArcs) {
+    const cost = settledCost + arc.cost + (arc.kind === 'transfer' ? transferSurcharge : 0);
+    if (cost >= search.bestCost) continue;
+    const nextIndex = isForward ? arc.toIndex : arc.fromIndex;
+    if (cost >= costs[nextIndex] || blockedVertices[nextIndex] === 1) continue;
+
+    costs[nextIndex] = cost;
+    frontier.parentIndexes[nextIndex] = vertexIndex;
+    const pathCost = cost + opposite.costs[nextIndex];
+    if (pathCost < search.bestCost) {
+      search.bestCost = pathCost;
+      search.meetingIndex = nextIndex;
+    }
+    // An entry or exit vertex has no line, and leads nowhere further.
+    if (cost + opposite.settledCost < search.bestCost && vertices[nextIndex].lineId !== null) {
+      frontier.queue.push(nextIndex, cost);
+    }
   }
-  for (let arc = backward.parentArcs[meetingIndex]; arc; arc = backward.parentArcs[arc.toIndex]) {
-    arcs.push(arc);
+}
+
+function listAncestors({ parentIndexes }: Frontier, vertexIndex: number): number[] {
+  const ancestorIndexes = [];
+  for (let index = parentIndexes[vertexIndex]; index !== NO_VERTEX; index = parentIndexes[index]) {
+    ancestorIndexes.push(index);
   }
-  return arcs;
+  return ancestorIndexes;
+}
+
+function traceArcs(
+  { vertices, meetingIndex }: Search,
+  forward: Frontier,
+  backward: Frontier,
+): Arc[] {
+  const vertexIndexes = [
+    ...listAncestors(forward, meetingIndex).reverse(),
+    meetingIndex,
+    ...listAncestors(backward, meetingIndex),
+  ];
+  return vertexIndexes.slice(1).map((toIndex, arcIndex) => {
+    const { outgoingArcs } = vertices[vertexIndexes[arcIndex]];
+    const parallelArcs = outgoingArcs.filter((arc) => arc.toIndex === toIndex);
+    return findMinimum(parallelArcs, (arc) => arc.cost);
+  });
 }
 
 /** Returns the path of lowest cost, or null when no target can be reached. */
 export function findShortestPath({ vertices }: RoutingGraph, query: PathQuery): Path | null {
-  const { blockedVertices = new Uint8Array(vertices.length), transferSurcharge = 0 } = query;
-  const forward = createFrontier(vertices.length, query.sources);
-  const backward = createFrontier(vertices.length, query.targets);
-  let bestCost = UNREACHED_COST;
-  let meetingIndex = -1;
+  const search: Search = {
+    vertices,
+    blockedVertices: query.blockedVertices ?? new Uint8Array(vertices.length),
+    transferSurcharge: query.transferSurcharge ?? 0,
+    bestCost: UNREACHED_COST,
+    meetingIndex: NO_VERTEX,
+  };
+  const forward = createFrontier(search, query.sources, true);
+  const backward = createFrontier(search, query.targets, false);
 
-  while (forward.queue.length > 0 && backward.queue.length > 0) {
-    const forwardCost = forward.queue.peekValue()!;
-    const backwardCost = backward.queue.peekValue()!;
-    if (forwardCost + backwardCost >= bestCost) break;
+  let frontier = forward;
+  while (frontier.queue.length > 0) {
+    const opposite = frontier === forward ? backward : forward;
+    frontier.settledCost = frontier.queue.peekValue()!;
+    if (frontier.settledCost + opposite.settledCost >= search.bestCost) break;
 
-    // Expanding the smaller frontier keeps the search out of the dense center for longer.
-    const isForward = forward.queue.length <= backward.queue.length;
-    const { queue, costs, parentArcs } = isForward ? forward : backward;
-    const oppositeCosts = isForward ? backward.costs : forward.costs;
-    const vertexCost = isForward ? forwardCost : backwardCost;
-    const vertexIndex = queue.pop()!;
-    if (vertexCost > costs[vertexIndex]) continue;
-
-    const vertex = vertices[vertexIndex];
-    for (const arc of isForward ? vertex.outgoingArcs : vertex.incomingArcs) {
-      const nextIndex = isForward ? arc.toIndex : arc.fromIndex;
-      const cost = vertexCost + arc.cost + (arc.kind === 'transfer' ? transferSurcharge : 0);
-      if (cost >= costs[nextIndex] || blockedVertices[nextIndex] === 1) continue;
-      costs[nextIndex] = cost;
-      parentArcs[nextIndex] = arc;
-      queue.push(nextIndex, cost);
-      if (cost + oppositeCosts[nextIndex] < bestCost) {
-        bestCost = cost + oppositeCosts[nextIndex];
-        meetingIndex = nextIndex;
-      }
-    }
+    const vertexIndex = frontier.queue.pop()!;
+    const isOutdatedEntry = frontier.settledCost > frontier.costs[vertexIndex];
+    if (!isOutdatedEntry) relaxArcs(search, frontier, opposite, vertexIndex);
+    frontier = opposite;
   }
 
-  if (meetingIndex < 0) return null;
-  return { arcs: traceArcs(forward, backward, meetingIndex), cost: bestCost };
+  if (search.meetingIndex === NO_VERTEX) return null;
+  return { arcs: traceArcs(search, forward, backward), cost: search.bestCost };
 }

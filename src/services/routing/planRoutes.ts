@@ -7,7 +7,7 @@ import { countTransfers, findItinerary, sumLegMinutes, type Itinerary } from './
 import { findBlockingRestrictions, markBlockedVertices } from './restrictions';
 import { listAccessStations } from './stationAccess';
 
-export { prepareRouting } from './routingGraph';
+export { prepareRouting } from './prepareRouting';
 
 function buildDirectWalk({ origin, destination }: RouteRequest): Itinerary {
   const legs = buildWalkLegs(null, null, computeDistanceMeters(origin, destination));

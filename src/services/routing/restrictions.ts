@@ -11,7 +11,7 @@ function markVertexPair(marks: Uint8Array, { startIndex, endIndex }: VertexPair)
   marks[endIndex] = 1;
 }
 
-const getInaccessibleVertices = createLazyGetter(() => {
+export const getInaccessibleVertices = createLazyGetter(() => {
   const { vertices, verticesByStationId } = getRoutingGraph();
   const marks = new Uint8Array(vertices.length);
   verticesByStationId.forEach((station, stationId) => {

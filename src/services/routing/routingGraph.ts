@@ -20,12 +20,12 @@ function* buildBundledGraph(): SlicedTask<void> {
 
 const getBuildTask = createLazyGetter(buildBundledGraph);
 
-/** Builds the graph without holding a frame, so that the first route is as fast as the others. */
-export function prepareRouting(): Promise<void> {
+/** Builds the graph without holding a frame. */
+export function prepareRoutingGraph(): Promise<void> {
   return runInSlices(getBuildTask());
 }
 
-/** Finishes whatever `prepareRouting` has not built yet. */
+/** Finishes whatever `prepareRoutingGraph` has not built yet. */
 export function getRoutingGraph(): RoutingGraph {
   runToCompletion(getBuildTask());
   return graph;

@@ -4,7 +4,7 @@ import { groupItems } from '@/utils/groupItems';
 
 export const listEdges = createLazyGetter(() => require('@assets/data/edges.json') as Edge[]);
 
-const getExpressEdgesByStationId = createLazyGetter(() =>
+export const getExpressEdgesByStationId = createLazyGetter(() =>
   groupItems(
     listEdges().filter((edge) => edge.passedStationIds.length > 0),
     (edge) => edge.fromStationId,

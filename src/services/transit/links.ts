@@ -1,5 +1,6 @@
 import type { Station, Transfer } from '@/models/transit';
 import { createLazyGetter } from '@/utils/createLazyGetter';
+import { groupItems } from '@/utils/groupItems';
 
 import { getStation } from './stations';
 
@@ -7,12 +8,18 @@ export const listTransfers = createLazyGetter(
   () => require('@assets/data/transfers.json') as Transfer[],
 );
 
-const listLinks = createLazyGetter(() =>
-  listTransfers().filter((transfer) => transfer.stationId !== transfer.toStationId),
+const getLinksByStationId = createLazyGetter(() =>
+  groupItems(
+    listTransfers().filter((transfer) => transfer.stationId !== transfer.toStationId),
+    (link) => link.stationId,
+  ),
 );
 
-/** Returns the other stations that a published link reaches, by a corridor or by the street. */
+/** Returns the published transfers to other stations, by a corridor or by the street. */
+export function listLinks(stationId: string): Transfer[] {
+  return getLinksByStationId().get(stationId) ?? [];
+}
+
 export function listLinkedStations(stationId: string): Station[] {
-  const links = listLinks().filter((link) => link.stationId === stationId);
-  return Array.from(new Set(links.map((link) => link.toStationId)), getStation);
+  return Array.from(new Set(listLinks(stationId).map((link) => link.toStationId)), getStation);
 }

@@ -4,6 +4,7 @@ import KDBush from 'kdbush';
 import type { Coordinate } from '@/models/geo';
 import type { Station } from '@/models/transit';
 import { computeDistanceMeters, computeWalkMinutes } from '@/services/geo/distance';
+import { findMinimum } from '@/utils/findMinimum';
 
 export interface StationIndex {
   stations: readonly Station[];
@@ -29,34 +30,39 @@ export function buildStationIndex(stations: readonly Station[]): StationIndex {
   return { stations, tree };
 }
 
-/** Returns the stations within `radiusMeters` of `center`, nearest first. */
-export function queryRadius(
+function listStationsInCircle(
   { stations, tree }: StationIndex,
   center: Coordinate,
   radiusMeters: number,
 ): NearbyStation[] {
+  const { lat, lon } = center;
   const latDelta = radiusMeters / MIN_METERS_PER_LATITUDE_DEGREE;
   const lonDelta = radiusMeters / MIN_METERS_PER_LONGITUDE_DEGREE;
   return tree
-    .range(
-      center.lon - lonDelta,
-      center.lat - latDelta,
-      center.lon + lonDelta,
-      center.lat + latDelta,
-    )
+    .range(lon - lonDelta, lat - latDelta, lon + lonDelta, lat + latDelta)
     .map((stationIndex) => {
       const station = stations[stationIndex];
       const distanceMeters = computeDistanceMeters(center, station);
       return { station, distanceMeters, walkMinutes: computeWalkMinutes(distanceMeters) };
     })
-    .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
-    .sort((left, right) => left.distanceMeters - right.distanceMeters);
+    .filter(({ distanceMeters }) => distanceMeters <= radiusMeters);
+}
+
+/** Returns the stations within `radiusMeters` of `center`, nearest first. */
+export function queryRadius(
+  index: StationIndex,
+  center: Coordinate,
+  radiusMeters: number,
+): NearbyStation[] {
+  return listStationsInCircle(index, center, radiusMeters).sort(
+    (left, right) => left.distanceMeters - right.distanceMeters,
+  );
 }
 
 export function queryNearest(index: StationIndex, center: Coordinate): NearbyStation {
   for (const radiusMeters of SEARCH_RADII_METERS) {
-    const [nearest] = queryRadius(index, center, radiusMeters);
-    if (nearest !== undefined) return nearest;
+    const candidates = listStationsInCircle(index, center, radiusMeters);
+    if (candidates.length > 0) return findMinimum(candidates, (nearby) => nearby.distanceMeters);
   }
   throw new Error(`coordinate must be finite, received ${center.lat}, ${center.lon}`);
 }

@@ -1,0 +1,23 @@
+import { getExpressEdgesByStationId } from '@/services/transit/edges';
+import { listStations, toStationPlace } from '@/services/transit/stations';
+import { runInSlices, yieldToEventLoop, type SlicedTask } from '@/utils/runInSlices';
+
+import { getInaccessibleVertices } from './restrictions';
+import { prepareRoutingGraph } from './routingGraph';
+import { listAccessStations } from './stationAccess';
+
+/** Each of these builds a lookup table on its first call. */
+function* buildLookupTables(): SlicedTask<void> {
+  listAccessStations(toStationPlace(listStations()[0]));
+  yield;
+  getExpressEdgesByStationId();
+  yield;
+  getInaccessibleVertices();
+}
+
+/** Does the one-time work of routing in slices under a frame each. Otherwise the first plan does. */
+export async function prepareRouting(): Promise<void> {
+  await prepareRoutingGraph();
+  await yieldToEventLoop();
+  await runInSlices(buildLookupTables());
+}
