@@ -45,4 +45,7 @@ export function useDownloadedTileRequests(settledViewport: Viewport): void {
       listRequiredTileKeys(settledViewport, levels),
     );
   }, [settledViewport, isOnline, manifest, requestDownloadedTiles]);
+
+  // Once the view is gone, its queued tiles are no longer in view.
+  useEffect(() => () => void requestDownloadedTiles([]), [requestDownloadedTiles]);
 }

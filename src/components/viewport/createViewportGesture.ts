@@ -47,12 +47,12 @@ export interface ViewportGestureOptions {
 
 function zoomAboutPoint(
   camera: ViewportCamera,
-  zoomDelta: number,
+  requestedZoom: number,
   point: ScreenPoint,
   { size, limits }: Pick<ViewportGestureOptions, 'size' | 'limits'>,
 ): ViewportCamera {
   'worklet';
-  const { zoom } = clampCamera({ ...camera, zoom: camera.zoom + zoomDelta }, limits);
+  const { zoom } = clampCamera({ ...camera, zoom: requestedZoom }, limits);
   return clampCamera(zoomCamera(camera, zoom, toWorldPoint({ camera, size }, point)), limits);
 }
 
@@ -92,10 +92,9 @@ function createPinchGesture(options: ViewportGestureOptions): GestureType {
     .withTestId(`${name}-pinch`)
     .onChange(({ scaleChange, focalX, focalY }) => {
       const from = camera.getCamera();
-      const zoomDelta = Math.log2(scaleChange);
-      camera.jumpTo(zoomAboutPoint(from, zoomDelta, { x: focalX, y: focalY }, { size, limits }));
-      const excessZoom =
-        touchState.get().excessZoom + Math.max(from.zoom + zoomDelta - limits.maxZoom, 0);
+      const zoom = from.zoom + Math.log2(scaleChange);
+      camera.jumpTo(zoomAboutPoint(from, zoom, { x: focalX, y: focalY }, { size, limits }));
+      const excessZoom = touchState.get().excessZoom + Math.max(zoom - limits.maxZoom, 0);
       touchState.set({ hasPinched: true, excessZoom });
     })
     .onEnd(() => {
@@ -114,9 +113,11 @@ function createDoubleTapGesture(options: ViewportGestureOptions): GestureType {
     .maxDistance(DOUBLE_TAP_DISTANCE_POINTS)
     .onStart(({ x, y }) => {
       const from = camera.getCamera();
-      if (from.zoom + 1 > limits.maxZoom + ZOOM_TOLERANCE) scheduleOnRN(onZoomLimit);
+      // Tiles are sharpest at a whole zoom.
+      const zoom = Math.round(from.zoom) + 1;
+      if (zoom > limits.maxZoom) scheduleOnRN(onZoomLimit);
       camera.animateTo(
-        zoomAboutPoint(from, 1, { x, y }, { size, limits }),
+        zoomAboutPoint(from, zoom, { x, y }, { size, limits }),
         CAMERA_ANIMATION_DURATION_MS,
       );
     });

@@ -46,6 +46,7 @@ export function useAnimatedCamera(
   const transition = useSharedValue({ from: initialCamera, to: initialCamera });
   const progress = useSharedValue(1);
   const lastReport = useSharedValue({ camera: initialCamera, timeMs: 0 });
+  const settledCamera = useSharedValue(initialCamera);
   const liveCamera = useDerivedValue(() =>
     interpolateCamera(transition.get().from, transition.get().to, progress.get()),
   );
@@ -83,6 +84,9 @@ export function useAnimatedCamera(
     };
     const settleCamera = (): void => {
       'worklet';
+      // A pinch and its simultaneous pan both end here, with the same camera.
+      if (settledCamera.get() === getTarget()) return;
+      settledCamera.set(getTarget());
       lastReport.set({ camera: getTarget(), timeMs: Date.now() });
       scheduleOnRN(onChange, getTarget(), true);
     };
@@ -98,5 +102,5 @@ export function useAnimatedCamera(
       );
     };
     return { liveCamera, getCamera, getTarget, isAnimating, jumpTo, animateTo, settleCamera };
-  }, [liveCamera, transition, progress, lastReport, onChange]);
+  }, [liveCamera, transition, progress, lastReport, settledCamera, onChange]);
 }

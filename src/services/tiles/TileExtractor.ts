@@ -84,11 +84,17 @@ export class TileExtractor {
   /** Replaces the previous request. Tiles already on disk are published before this returns. */
   requestTiles(keys: readonly string[]): Promise<void> {
     this.publishTiles(keys);
-    return this.resumeExtraction();
+    return this.runExtraction();
   }
 
-  /** Extracts whatever is missing. Never rejects: a failure is published as a status. */
+  /** Clears a failure and tries again. */
   resumeExtraction(): Promise<void> {
+    if (!this.activeRun) this.updateState({ status: 'idle' });
+    return this.runExtraction();
+  }
+
+  /** Joins the run in progress, if any. Never rejects: a failure is published as a status. */
+  private runExtraction(): Promise<void> {
     this.activeRun ??= this.extractIfIncomplete()
       .catch(() => this.updateState({ status: this.isDiskFull() ? 'disk_full' : 'failed' }))
       .finally(() => (this.activeRun = undefined));
@@ -128,7 +134,7 @@ export class TileExtractor {
       if (this.index && this.listMissingEntries(this.index).length === 0) return;
       this.storage.deleteFile(this.indexPath);
     }
-    // After a failure the status stays until a retry makes progress, so the banner does not flicker.
+    // A request after a failure keeps that status until it makes progress, so that nothing flickers.
     if (this.state.status === 'idle') this.updateState({ status: 'extracting', percent: 0 });
     await this.deleteOutdatedVersions();
     await this.extractArchive();
