@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { DevApp } from '../DevApp';
 import { SIMULATION_CHOICES, useSimulation } from '../simulation';
 import { createBrowserServices } from './createBrowserServices';
+import { enableWheelZoom } from './enableWheelZoom';
 
 // The URL selects the initial fakes, as in `?connection=offline&location=denied&menu=hidden`.
 const parameters = new URLSearchParams(window.location.search);
@@ -9,6 +10,8 @@ for (const [name, choices] of Object.entries(SIMULATION_CHOICES)) {
   const choice = choices.find((candidate) => candidate === parameters.get(name));
   if (choice) useSimulation.setState({ [name]: choice });
 }
+
+enableWheelZoom();
 
 const services = createBrowserServices();
 

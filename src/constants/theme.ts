@@ -7,6 +7,9 @@ export const radii = { control: 12, card: 16, panel: 22, sheet: 28, pill: 999 } 
 
 export const MIN_TARGET_SIZE = 44;
 
+/** Without the bottom safe area inset. */
+export const TAB_BAR_HEIGHT = 58;
+
 /** Upper bounds on the system text size: on content screens, and over the map or in a bar. */
 export const maxFontScales = { content: 2, overlay: 1.4 } as const;
 
@@ -45,20 +48,20 @@ const lightColors = {
   accent: '#007AFF',
   accentText: '#0059CC',
   accentFill: '#0059CC',
-  accentTint: 'rgba(0, 122, 255, 0.11)',
+  accentTint: '#DEEBFD',
   /** Text and icons on `accentFill`, `dangerFill` and `neutralFill`. */
   onSolid: '#FFFFFF',
   neutralFill: '#636366',
   success: '#34C759',
   successText: '#196F31',
-  successTint: 'rgba(52, 199, 89, 0.15)',
+  successTint: '#DFF5E5',
   warning: '#FF9500',
   warningText: '#8F4E00',
-  warningTint: 'rgba(255, 149, 0, 0.15)',
+  warningTint: '#FFEACA',
   danger: '#FF3B30',
   dangerText: '#BD1710',
   dangerFill: '#D70015',
-  dangerTint: 'rgba(255, 59, 48, 0.12)',
+  dangerTint: '#FFE3E0',
   /** The blue of the metro's exit signs. */
   exitSign: '#14286E',
   toast: '#2C2C34',

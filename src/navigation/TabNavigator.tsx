@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useIsLaunchedMidTrip } from '@/hooks/useIsLaunchedMidTrip';
 import { FavoritesScreen } from '@/screens/FavoritesScreen';
 import { MapScreen } from '@/screens/MapScreen';
@@ -16,7 +17,6 @@ import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const TAB_BAR_HEIGHT = 58;
 /** The largest size at which four labels fit a 320 pt window. */
 const MAX_LABEL_FONT_SCALE = 1.2;
 

@@ -31,10 +31,18 @@ export function FavoriteRow({
   const { t, i18n } = useTranslation('favorites');
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
   const name = formatPlaceName(i18n, favorite);
 
   // The list recycles this row for other favorites, which must not inherit an open swipe.
-  useEffect(() => swipeableRef.current?.reset(), [favorite.id]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [favorite.id, isEditing]);
+
+  function openUnlessSwiped(): void {
+    if (!isSwipedRef.current) onOpen(favorite);
+  }
 
   function startRename(): void {
     swipeableRef.current?.close();
@@ -69,6 +77,8 @@ export function FavoriteRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={() => (
         <View style={styles.actions}>
@@ -89,7 +99,7 @@ export function FavoriteRow({
         </View>
       )}
     >
-      <PlaceRow place={favorite} onPress={() => onOpen(favorite)} />
+      <PlaceRow place={favorite} onPress={openUnlessSwiped} />
     </Swipeable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -17,7 +17,8 @@ import { getPlaceKey } from '@/services/places/placeKey';
 import { listPois, toPoiPlace } from '@/services/pois/pois';
 
 const AIRPORT_POI_IDS = ['cdg-airport', 'orly-airport'];
-const MAX_PLACE_COUNT = 8;
+const MAX_PLACE_COUNT = 6;
+const MIN_TILE_WIDTH = 150;
 
 interface QuickDestinationsProps {
   onSelect: (destination: Place) => void;
@@ -34,19 +35,19 @@ export function QuickDestinations({ onSelect }: QuickDestinationsProps): ReactEl
   return (
     <View>
       {favorites.length > 0 && (
-        <DestinationStrip
+        <DestinationGrid
           title={t('planner.favorites')}
           places={favorites.slice(0, MAX_PLACE_COUNT)}
           onSelect={onSelect}
         />
       )}
-      <DestinationStrip
+      <DestinationGrid
         title={t('planner.airports')}
         icon="airplane"
         places={airports.map((poi) => toPoiPlace(poi, language))}
         onSelect={onSelect}
       />
-      <DestinationStrip
+      <DestinationGrid
         title={t('planner.topSights')}
         places={sights.map((poi) => toPoiPlace(poi, language))}
         onSelect={onSelect}
@@ -55,24 +56,20 @@ export function QuickDestinations({ onSelect }: QuickDestinationsProps): ReactEl
   );
 }
 
-interface DestinationStripProps extends QuickDestinationsProps {
+interface DestinationGridProps extends QuickDestinationsProps {
   title: string;
   places: Place[];
   icon?: IconName;
 }
 
-function DestinationStrip({ title, places, icon, onSelect }: DestinationStripProps): ReactElement {
+function DestinationGrid({ title, places, icon, onSelect }: DestinationGridProps): ReactElement {
   const { i18n } = useTranslation();
   const { colors, categoryColors } = useTheme();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View>
       <SectionTitle title={title} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.stripContent}
-      >
+      <View style={styles.grid}>
         {places.map((place) => {
           const { title: name, category } = describePlace(i18n, place);
           return (
@@ -80,7 +77,7 @@ function DestinationStrip({ title, places, icon, onSelect }: DestinationStripPro
               key={getPlaceKey(place)}
               aria-label={name}
               onPress={() => onSelect(place)}
-              style={[styles.tile, { backgroundColor: colors.surface }]}
+              style={[styles.tile, { backgroundColor: colors.surface, flexBasis }]}
             >
               <IconTile
                 icon={icon ?? CATEGORY_ICONS[category]}
@@ -92,21 +89,21 @@ function DestinationStrip({ title, places, icon, onSelect }: DestinationStripPro
             </Touchable>
           );
         })}
-      </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -spacing.md },
-  stripContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     padding: spacing.sm,
-    paddingRight: 14,
     borderRadius: radii.card,
   },
-  name: { maxWidth: 220 },
+  name: { flex: 1 },
 });

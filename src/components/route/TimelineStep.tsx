@@ -21,13 +21,12 @@ interface RailRowProps {
 /** One row of the timeline: its part of the rail, then `children`. */
 export function RailRow({ rail, node, children }: RailRowProps): ReactElement {
   const { colors } = useTheme();
+  const lineColor = typeof rail === 'object' ? rail.colorHex : undefined;
   const railFrame = [styles.rail, node === 'station' && styles.railBelowStation];
   return (
     <View style={styles.row}>
       <View style={styles.railColumn}>
-        {typeof rail === 'object' && (
-          <View style={[railFrame, { backgroundColor: rail.colorHex }]} />
-        )}
+        {lineColor !== undefined && <View style={[railFrame, { backgroundColor: lineColor }]} />}
         {rail === 'dotted' && (
           <View style={railFrame}>
             <Svg width="100%" height="100%">
@@ -49,7 +48,11 @@ export function RailRow({ rail, node, children }: RailRowProps): ReactElement {
             style={[styles.station, { backgroundColor: colors.surface, borderColor: colors.text }]}
           />
         )}
-        {node === 'stop' && <View style={[styles.stop, { backgroundColor: colors.surface }]} />}
+        {node === 'stop' && (
+          <View
+            style={[styles.stop, { backgroundColor: colors.surface, borderColor: lineColor }]}
+          />
+        )}
       </View>
       <View style={styles.content}>{children}</View>
     </View>
@@ -96,7 +99,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: radii.pill,
   },
-  stop: { width: 4, height: 4, marginTop: spacing.sm, borderRadius: radii.pill },
+  stop: { width: 12, height: 12, marginTop: spacing.xs, borderWidth: 3, borderRadius: radii.pill },
   content: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
