@@ -21,8 +21,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+const LIBRARY_WARNINGS = [
+  // react-native-modal reads this React Native export.
+  'InteractionManager has been deprecated',
+  // @gorhom/bottom-sheet looks for a native view tag, which Jest's renderer does not assign.
+  "Couldn't find the scrollable node handle id!",
+];
+
 setUpTests();
-failOnConsole();
+failOnConsole({
+  silenceMessage: (message) => LIBRARY_WARNINGS.some((text) => message.includes(text)),
+});
 configure({ asyncUtilTimeout: 5000 });
 
 // With fake timers, animations and debounces advance only inside Testing Library's `act`.

@@ -1,0 +1,14 @@
+import { saveFavorite } from '../e2e/journeys';
+import { test } from './screenshotTest';
+
+test('settings', async ({ app, page, captureScreen }) => {
+  await app.launchWith();
+  await saveFavorite(app, '10 Rue de Rivoli');
+  await app.pressButton('map:settings');
+  await captureScreen('settings');
+  await page.getByText(app.getText('settings:recentSearches.clear')).click();
+  await captureScreen('settings-clear-recent-searches');
+  await app.pressButton('actions.clear');
+  await page.getByText(app.getText('settings:credits.map')).scrollIntoViewIfNeeded();
+  await captureScreen('settings-about');
+});
