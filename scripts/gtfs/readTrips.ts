@@ -17,7 +17,6 @@ export interface FeedCall {
 export interface FeedTrip {
   id: string;
   lineId: string;
-  directionId: string;
   /** The shapes that the trip follows, end to end. Empty when the feed gives none. */
   shapeIds: string[];
   /** At least two, in travel order. */
@@ -39,7 +38,6 @@ const tripSchema = z.object({
   route_id: idField,
   service_id: idField,
   trip_id: idField,
-  direction_id: z.string(),
   shape_id: z.string(),
 });
 
@@ -139,7 +137,6 @@ export async function readTripsByDate(
       .map((row) => ({
         id: row.trip_id,
         lineId: row.route_id,
-        directionId: row.direction_id,
         shapeIds: row.shape_id === '' ? [] : [row.shape_id],
         calls: callsByTripId.get(row.trip_id)!,
       }))

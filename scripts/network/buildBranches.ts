@@ -52,3 +52,10 @@ export function buildBranches(trips: FeedTrip[], edges: Edge[], loopTerminusId?:
   }
   return branches;
 }
+
+/** Returns the ends of `branches`, except those that another branch runs through. */
+export function listTerminusIds(branches: Branch[]): string[] {
+  const endIds = new Set(branches.flatMap((branch) => [branch[0], branch.at(-1)!]));
+  const innerIds = new Set(branches.flatMap((branch) => branch.slice(1, -1)));
+  return [...endIds].filter((stationId) => !innerIds.has(stationId));
+}

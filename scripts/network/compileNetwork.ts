@@ -1,6 +1,6 @@
 import type { Edge, Line, NetworkMetadata, Station, Track, Transfer } from '@/models/transit';
 
-import { buildBranches } from './buildBranches';
+import { buildBranches, listTerminusIds } from './buildBranches';
 import { buildEdge } from './buildEdge';
 import { buildPatterns, isDaytimeTrip } from './buildPatterns';
 import { buildStations, type NetworkSources } from './buildStations';
@@ -24,9 +24,7 @@ function buildLine(line: FeedLine, edges: Edge[], stationsById: Map<string, Stat
   const { id, shortName, mode, colorHex, textColorHex, trips, loopTerminusId } = line;
   const lineEdges = edges.filter((edge) => edge.lineId === id);
   // A lone rush-hour train can run past the signed terminus.
-  const terminusIds = buildBranches(trips.filter(isDaytimeTrip), lineEdges, loopTerminusId).flatMap(
-    (branch) => [branch[0], branch.at(-1)!],
-  );
+  const daytimeBranches = buildBranches(trips.filter(isDaytimeTrip), lineEdges, loopTerminusId);
   return {
     id,
     shortName,
@@ -34,7 +32,9 @@ function buildLine(line: FeedLine, edges: Edge[], stationsById: Map<string, Stat
     colorHex,
     textColorHex,
     stationSequence: buildBranches(trips, lineEdges, loopTerminusId),
-    terminusNames: [...new Set(terminusIds)].map((stationId) => stationsById.get(stationId)!.name),
+    terminusNames: listTerminusIds(daytimeBranches).map(
+      (stationId) => stationsById.get(stationId)!.name,
+    ),
     patterns: buildPatterns(line),
   };
 }
