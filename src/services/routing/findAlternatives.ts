@@ -52,7 +52,9 @@ export function findAlternatives(
   }
 
   const fastest = findItinerary(query);
-  if (fastest !== null) addIfDifferent('other_station', fastest);
+  if (fastest !== null && fastest.expectedMinutes < (best?.expectedMinutes ?? Infinity)) {
+    addIfDifferent('other_station', fastest);
+  }
 
   const reference = best ?? fastest;
   if (reference !== null && countTransfers(reference.legs) > 0) {

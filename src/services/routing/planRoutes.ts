@@ -34,8 +34,8 @@ function buildOptions(
  * When a restriction blocks the best route, the fastest of the others takes its position.
  */
 export function planRoutes(request: RouteRequest): RoutePlan {
-  const originStations = listAccessStations(request.origin);
-  const destinationStations = listAccessStations(request.destination);
+  const originStations = listAccessStations(request.origin, request.isAccessibleOnly);
+  const destinationStations = listAccessStations(request.destination, request.isAccessibleOnly);
   const directWalk = buildDirectWalk(request);
   if (originStations[0].station === destinationStations[0].station) {
     const routes = buildOptions(request, [{ ...directWalk, reason: 'best' }]);

@@ -8,7 +8,7 @@ import { listAccessStations } from './stationAccess';
 
 /** Each of these builds a lookup table on its first call. */
 function* buildLookupTables(): SlicedTask<void> {
-  listAccessStations(toStationPlace(listStations()[0]));
+  listAccessStations(toStationPlace(listStations()[0]), false);
   yield;
   getExpressEdgesByStationId();
   yield;

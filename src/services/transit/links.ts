@@ -15,11 +15,8 @@ const getLinksByStationId = createLazyGetter(() =>
   ),
 );
 
-/** Returns the published transfers to other stations, by a corridor or by the street. */
-export function listLinks(stationId: string): Transfer[] {
-  return getLinksByStationId().get(stationId) ?? [];
-}
-
+/** Returns the other stations that a published link reaches, by a corridor or by the street. */
 export function listLinkedStations(stationId: string): Station[] {
-  return Array.from(new Set(listLinks(stationId).map((link) => link.toStationId)), getStation);
+  const links = getLinksByStationId().get(stationId) ?? [];
+  return Array.from(new Set(links.map((link) => link.toStationId)), getStation);
 }

@@ -1,0 +1,55 @@
+import type { Coordinate } from '@/models/geo';
+import type { Place } from '@/models/place';
+import type { RideLeg, Route, RouteOption, RoutePlan } from '@/models/route';
+import { planRoutes } from '@/services/routing/planRoutes';
+import { getLine } from '@/services/transit/lines';
+
+import { getLineByName } from './network';
+import { getStationPlace } from './places';
+
+/** A place, or the name of a station. */
+type Endpoint = Place | string;
+
+interface TripRestrictions {
+  avoidedLineNames?: string[];
+  isAccessibleOnly?: boolean;
+}
+
+function toPlace(endpoint: Endpoint): Place {
+  return typeof endpoint === 'string' ? getStationPlace(endpoint) : endpoint;
+}
+
+export function createPositionPlace({ lat, lon }: Coordinate): Place {
+  return { kind: 'position', refId: null, label: 'Position', addressText: null, lat, lon };
+}
+
+export function planTrip(
+  from: Endpoint,
+  to: Endpoint,
+  { avoidedLineNames = [], isAccessibleOnly = false }: TripRestrictions = {},
+): RoutePlan {
+  return planRoutes({
+    origin: toPlace(from),
+    destination: toPlace(to),
+    avoidedLineIds: avoidedLineNames.map((shortName) => getLineByName(shortName).id),
+    isAccessibleOnly,
+  });
+}
+
+export function listTripRoutes(...trip: Parameters<typeof planTrip>): RouteOption[] {
+  const plan = planTrip(...trip);
+  return plan.status === 'blocked' ? [] : plan.routes;
+}
+
+export function findBestRoute(...trip: Parameters<typeof planTrip>): RouteOption {
+  return listTripRoutes(...trip)[0];
+}
+
+export function listRides(route: Route): RideLeg[] {
+  return route.legs.filter((leg) => leg.type === 'ride');
+}
+
+/** Names each ride by its line and any other leg by its type: ['12', 'transfer', '1']. */
+export function summarizeLegs(route: Route): string[] {
+  return route.legs.map((leg) => (leg.type === 'ride' ? getLine(leg.lineId).shortName : leg.type));
+}
