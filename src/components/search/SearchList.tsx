@@ -16,6 +16,8 @@ import { flattenSections, type SearchListItem, type SearchSection } from './sear
 interface SearchListProps {
   query: string;
   sections: SearchSection[];
+  /** Shortens the long sections, so that they do not hide those below. */
+  isCollapsible: boolean;
   header: ReactElement;
   emptyState?: ReactElement;
   onSelect: (place: Place) => void;
@@ -25,6 +27,7 @@ interface SearchListProps {
 export function SearchList({
   query,
   sections,
+  isCollapsible,
   header,
   emptyState,
   onSelect,
@@ -78,7 +81,7 @@ export function SearchList({
   return (
     <FlashList
       ref={listRef}
-      data={flattenSections(sections, expandedTitles)}
+      data={flattenSections(sections, (title) => !isCollapsible || expandedTitles.includes(title))}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

@@ -92,6 +92,7 @@ export function SearchResults({
       key={filter}
       query={query}
       sections={listSections()}
+      isCollapsible={filter === 'all'}
       emptyState={renderEmptyState()}
       onSelect={onSelect}
       header={

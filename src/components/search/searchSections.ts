@@ -28,17 +28,14 @@ export function toSearchRows(places: readonly Place[]): SearchRow[] {
   return places.map((place) => ({ place }));
 }
 
-/** Every section but the last starts collapsed, so that it does not hide those below it. */
+/** A long section shows its first rows and an expander, unless `isExpanded` holds for it. */
 export function flattenSections(
   sections: SearchSection[],
-  expandedTitles: string[],
+  isExpanded: (title: string) => boolean,
 ): SearchListItem[] {
   const visibleSections = sections.filter(({ rows, status }) => rows.length > 0 || status);
-  return visibleSections.flatMap((section, sectionIndex) => {
-    const isCollapsed =
-      section.rows.length > COLLAPSED_ROW_COUNT + 1 &&
-      sectionIndex < visibleSections.length - 1 &&
-      !expandedTitles.includes(section.title);
+  return visibleSections.flatMap((section) => {
+    const isCollapsed = section.rows.length > COLLAPSED_ROW_COUNT + 1 && !isExpanded(section.title);
     const rows = isCollapsed ? section.rows.slice(0, COLLAPSED_ROW_COUNT) : section.rows;
     const items: SearchListItem[] = [{ type: 'header', key: section.title, section }];
     rows.forEach((row, index) => {

@@ -17,7 +17,9 @@ export function useSuggestionSections(filter: SearchFilter): SearchSection[] {
   const favorites = useFavoritesStore((state) => state.favorites);
 
   return useMemo(() => {
-    const recentPlaces = recentSearches.map((search) => toAddressPlace(search.addressText, search));
+    const recentPlaces = matchesFilter('address', filter)
+      ? recentSearches.map((search) => toAddressPlace(search.addressText, search))
+      : [];
     const visibleFavorites = favorites
       .filter((favorite) => matchesFilter(favorite.kind, filter))
       .filter((favorite) => !isCityCenterOnly || !isOuterStation(favorite));

@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { countTypos, getMaxTypoCount } from './countTypos';
+import { MIN_DERIVED_PREFIX_LENGTH } from './listNameTerms';
 
 export interface TermMatch<Posting> {
   postings: Posting[];
@@ -34,11 +35,14 @@ function listTypoKeys(text: string): Set<string> {
 /** Maps terms to their postings, and looks them up exactly, by prefix or with typos. */
 export class TermDictionary<Posting> {
   private readonly termByText = new SearchableMap<DictionaryTerm<Posting>>();
+  /** The terms that match from their first letter: all that a short prefix has to visit. */
+  private readonly wordByText = new SearchableMap<DictionaryTerm<Posting>>();
   /** SearchableMap's own fuzzy lookup has neither transpositions nor misspelled prefixes. */
   private readonly termsByTypoKey = new Map<string, DictionaryTerm<Posting>[]>();
 
   addPosting(text: string, minPrefixLength: number, posting: Posting): void {
     const term = this.termByText.fetch(text, () => this.createTerm(text));
+    if (minPrefixLength === 1 && term.minPrefixLength > 1) this.wordByText.set(text, term);
     term.minPrefixLength = Math.min(term.minPrefixLength, minPrefixLength);
     term.postings.push(posting);
   }
@@ -51,7 +55,8 @@ export class TermDictionary<Posting> {
   /** The terms that are longer than `prefix` and start with it. */
   findCompletions(prefix: string): TermMatch<Posting>[] {
     const matches: TermMatch<Posting>[] = [];
-    for (const { text, minPrefixLength, postings } of this.termByText.atPrefix(prefix).values()) {
+    const tree = prefix.length < MIN_DERIVED_PREFIX_LENGTH ? this.wordByText : this.termByText;
+    for (const { text, minPrefixLength, postings } of tree.atPrefix(prefix).values()) {
       if (text === prefix || minPrefixLength > prefix.length) continue;
       matches.push({ postings, isWholeWord: false, typoCount: 0 });
     }

@@ -19,7 +19,7 @@ const VARIANT_COST = 0.1;
 const TRANSLATION_COST = 0.2;
 const INITIALS_COST = 0.5;
 /** Keeps "sta" from matching "Gare" through "station", or "Saint-Ambroise" through "stambroise". */
-const MIN_DERIVED_PREFIX_LENGTH = 4;
+export const MIN_DERIVED_PREFIX_LENGTH = 4;
 const MIN_INITIALS_LENGTH = 3;
 /** Applies inside a name. From its first word, any number of words can be joined. */
 const MAX_JOINED_WORD_COUNT = 3;

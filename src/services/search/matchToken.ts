@@ -13,18 +13,20 @@ export interface TokenMatch {
 export type MatchesByName<Value> = Map<IndexedName<Value>, TokenMatch[]>;
 
 /** Finds the names that have `token` as a term, as the start of one, or misspelled. */
-export function matchToken<Value>(
-  { dictionary }: SearchIndex<Value>,
+export function matchTokenInIndexes<Value>(
+  indexes: SearchIndex<Value>[],
   { text, canonical }: Token,
-  { allowsPrefix, allowsTypos }: { allowsPrefix: boolean; allowsTypos: boolean },
+  allowsTypos: boolean,
 ): MatchesByName<Value> {
-  const termMatches = dictionary
-    .findExactTerms(text)
-    .concat(
-      canonical === text ? [] : dictionary.findExactTerms(canonical),
-      allowsPrefix ? dictionary.findCompletions(text) : [],
-      allowsTypos ? dictionary.findMisspelledTerms(text) : [],
-    );
+  const termMatches = indexes.flatMap(({ dictionary }) =>
+    dictionary
+      .findExactTerms(text)
+      .concat(
+        canonical === text ? [] : dictionary.findExactTerms(canonical),
+        dictionary.findCompletions(text),
+        allowsTypos ? dictionary.findMisspelledTerms(text) : [],
+      ),
+  );
 
   const matchesByName: MatchesByName<Value> = new Map();
   for (const { postings, isWholeWord, typoCount } of termMatches) {
@@ -38,4 +40,23 @@ export function matchToken<Value>(
     }
   }
   return matchesByName;
+}
+
+/** Matches `token` against one name, without typos. */
+export function matchTokenInName(
+  name: IndexedName<unknown>,
+  { text, canonical }: Token,
+  allowsPrefix: boolean,
+): TokenMatch[] {
+  const matches: TokenMatch[] = [];
+  for (const term of name.terms) {
+    const isWholeWord = term.text === text || term.text === canonical;
+    if (
+      isWholeWord ||
+      (allowsPrefix && term.minPrefixLength <= text.length && term.text.startsWith(text))
+    ) {
+      matches.push({ wordMask: term.wordMask, cost: term.cost, isWholeWord, typoCount: 0 });
+    }
+  }
+  return matches;
 }

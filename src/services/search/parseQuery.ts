@@ -10,6 +10,11 @@ export type WordRole = 'keyword' | 'filler' | 'qualifier';
 
 export interface QueryWord extends Token {
   role: WordRole;
+  /** A selective word finds candidates in the index. Other words are only compared with those. */
+  isSelective: boolean;
+  allowsPrefix: boolean;
+  /** Whether the word can be the town, a line or the kind of a place. */
+  allowsContext: boolean;
 }
 
 export interface Query {
@@ -28,6 +33,9 @@ const QUALIFIERS = new Set(
 const MAX_QUERY_LENGTH = 200;
 const MAX_QUERY_WORD_COUNT = 12;
 
+/** A shorter word starts too many terms. It is selective only in a query with no longer one. */
+const MIN_SELECTIVE_WORD_LENGTH = 3;
+
 /** "C.D.G." */
 const DOTTED_INITIALS = /\b[a-z](?:\.[a-z]){2,}\b/gi;
 
@@ -39,16 +47,34 @@ export function tokenizeQuery(text: string): Token[] {
   return tokenizeText(cleanText).slice(0, MAX_QUERY_WORD_COUNT);
 }
 
-function getWordRole({ text }: Token): WordRole {
+/** In "rue de Paris" the town is part of the name, where in "Bastille Paris" it is a location. */
+function isComplement(tokens: Token[], index: number): boolean {
+  return tokens[index - 1]?.text === 'de';
+}
+
+function getWordRole({ text }: Token, index: number, tokens: Token[]): WordRole {
   if (QUALIFIERS.has(text)) return 'qualifier';
-  return isStopWord(text) || text === 'paris' || text === 'france' ? 'filler' : 'keyword';
+  const isLocation = (text === 'paris' || text === 'france') && !isComplement(tokens, index);
+  return isStopWord(text) || isLocation ? 'filler' : 'keyword';
 }
 
 /** In a query without a keyword, such as "gare de", every word is one. */
 export function parseQuery(tokens: Token[]): Query {
-  const hasKeyword = tokens.some((token) => getWordRole(token) === 'keyword');
+  const roles = tokens.map(getWordRole);
+  if (!roles.includes('keyword')) roles.fill('keyword');
+  const keywordLengths = tokens.map(({ text }, index) =>
+    roles[index] === 'keyword' ? text.length : 0,
+  );
+  const minSelectiveLength = Math.min(MIN_SELECTIVE_WORD_LENGTH, Math.max(...keywordLengths));
   return {
-    words: tokens.map((token) => ({ ...token, role: hasKeyword ? getWordRole(token) : 'keyword' })),
+    words: tokens.map((token, index) => ({
+      ...token,
+      role: roles[index],
+      isSelective: keywordLengths[index] >= minSelectiveLength,
+      allowsPrefix: roles[index] === 'keyword' || index === tokens.length - 1,
+      // A leading number is a house number, not a line or an arrondissement.
+      allowsContext: index === 0 ? !/^\d/.test(token.text) : !isComplement(tokens, index),
+    })),
     joinedText: joinTokens(tokens),
   };
 }

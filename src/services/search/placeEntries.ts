@@ -12,7 +12,7 @@ import { toStationPlace } from '@/services/transit/stations';
 import stationAliases from '../../../content/search/stationAliases.json';
 
 import { STATION_QUALIFIERS } from './parseQuery';
-import type { SearchEntry } from './searchIndex';
+import type { EntryName, SearchEntry } from './searchIndex';
 
 export type ResultGroupKind = 'favorite' | 'recent' | 'station' | 'poi';
 
@@ -44,14 +44,14 @@ export function isOuterStation(place: Place): boolean {
   return findPlaceStation(place)?.isCityCenter === false;
 }
 
-function toNames(texts: string[], priority: number): SearchEntry<unknown>['names'] {
+function toNames(texts: string[], priority: number): EntryName[] {
   return [...new Set(texts)].map((text) => ({ text, priority }));
 }
 
 export function* generateStationEntries(stations: readonly Station[]): PlaceEntries {
-  const aliasesById = new Map(stationAliases.map(({ id, aliases }) => [id, aliases]));
+  const aliasesById = new Map(stationAliases.map((row) => [row.id, row]));
   for (const station of stations) {
-    const aliases = [...station.aliases, ...(aliasesById.get(station.id) ?? [])];
+    const { aliases = [], formerNames = [] } = aliasesById.get(station.id) ?? {};
     const departureCount = station.dailyDepartureCount;
     yield {
       value: {
@@ -62,7 +62,13 @@ export function* generateStationEntries(stations: readonly Station[]): PlaceEntr
       },
       names: [
         ...toNames([station.name], NAME_PRIORITIES.station),
-        ...toNames(aliases, NAME_PRIORITIES.alias),
+        ...toNames([...station.aliases, ...aliases], NAME_PRIORITIES.alias),
+        // "montmartre" must not lead to the former Rue Montmartre, which is far from the hill.
+        ...formerNames.map((text) => ({
+          text,
+          priority: NAME_PRIORITIES.alias,
+          requiresEveryWord: true,
+        })),
       ],
       context: [
         station.locality,

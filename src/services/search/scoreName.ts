@@ -1,8 +1,7 @@
 /** The ranking rules. The unit of score is the range of `popularity`, 0-1. */
-import type { MatchesByName, TokenMatch } from './matchToken';
+import { type MatchesByName, matchTokenInName, type TokenMatch } from './matchToken';
 import type { Query, QueryWord, WordRole } from './parseQuery';
 import type { IndexedName } from './searchIndex';
-import type { Token } from './tokenizeText';
 
 export interface SearchMatch<Value> {
   value: Value;
@@ -47,21 +46,24 @@ function selectMatch(matches: TokenMatch[], usedMask: number): TokenMatch | unde
 }
 
 /** Undefined when the context lacks `word`. */
-function getContextCost(word: QueryWord, contextTokens: Token[]): number | undefined {
-  if (contextTokens.some((token) => token.canonical === word.canonical)) return CONTEXT_WORD_COST;
-  if (contextTokens.some((token) => token.text.startsWith(word.text))) return CONTEXT_PREFIX_COST;
-  return undefined;
+function getContextCost(
+  { text, canonical, allowsContext }: QueryWord,
+  contextText: string,
+): number | undefined {
+  if (!allowsContext) return undefined;
+  if (contextText.includes(` ${canonical} `)) return CONTEXT_WORD_COST;
+  return contextText.includes(` ${text}`) ? CONTEXT_PREFIX_COST : undefined;
 }
 
 /**
  * Assigns each query word to different words of `name`. `matchesByWord[i]` holds the matches of
- * `query.words[i]`. Returns null when a keyword has no match, unless it is the only extra word
- * beside a complete name ("hotel bastille") and is not a house number.
+ * `query.words[i]` if it is selective. Returns null when a keyword has no match, unless it is the
+ * only extra word beside a complete name ("hotel bastille") and is not a house number.
  */
 export function scoreName<Value>(
   name: IndexedName<Value>,
   query: Query,
-  matchesByWord: MatchesByName<Value>[],
+  matchesByWord: (MatchesByName<Value> | null)[],
 ): SearchMatch<Value> | null {
   let score = name.entry.popularity;
   let usedMask = 0;
@@ -71,7 +73,11 @@ export function scoreName<Value>(
   let hasIgnoredKeyword = false;
 
   for (let index = 0; index < query.words.length; index++) {
-    const matches = matchesByWord[index].get(name);
+    const word = query.words[index];
+    const matchesByName = matchesByWord[index];
+    const matches = matchesByName
+      ? matchesByName.get(name)
+      : matchTokenInName(name, word, word.allowsPrefix);
     const match = matches && selectMatch(matches, usedMask);
     if (match) {
       score -= getMatchCost(match) + (match.wordMask < usedMask ? WORD_ORDER_COST : 0);
@@ -81,8 +87,7 @@ export function scoreName<Value>(
       continue;
     }
     missingWordCount++;
-    const word = query.words[index];
-    const contextCost = getContextCost(word, name.contextTokens);
+    const contextCost = getContextCost(word, name.contextText);
     if (contextCost !== undefined) {
       score -= contextCost;
       continue;
@@ -95,6 +100,7 @@ export function scoreName<Value>(
   }
 
   const isComplete = (name.keywordMask & ~wholeWordMask) === 0;
+  if (name.requiresEveryWord && !isComplete) return null;
   if (hasIgnoredKeyword && (!isComplete || typoCount > 0)) return null;
 
   if (isComplete) score += COMPLETE_NAME_BONUS + name.priority;

@@ -4,24 +4,32 @@ import { listNameTerms, type NameTerm } from './listNameTerms';
 import { TermDictionary } from './TermDictionary';
 import { isStopWord, type Token, tokenizeText } from './tokenizeText';
 
+export interface EntryName {
+  text: string;
+  /** 0-3. When a query spells out names of several entries, the highest wins. */
+  priority: number;
+  /** The name matches only a query that spells it out. */
+  requiresEveryWord?: boolean;
+}
+
 export interface SearchEntry<Value> {
   value: Value;
-  /** When a query spells out names of several entries, the highest `priority` (0-3) wins. */
-  names: { text: string; priority: number }[];
+  names: EntryName[];
   /** Words that narrow a match without making one: the town, the lines, the kind of place. */
   context: string;
   /** 0-1. Orders matches of equal quality. */
   popularity: number;
 }
 
-export interface IndexedName<Value> {
+export interface IndexedName<Value> extends EntryName {
   entry: SearchEntry<Value>;
-  priority: number;
   /** See `joinTokens`. */
   joinedText: string;
   /** Bit i is set when word i is not a stop word. */
   keywordMask: number;
-  contextTokens: Token[];
+  terms: NameTerm[];
+  /** The canonical words of the entry's context, each between two spaces. */
+  contextText: string;
 }
 
 interface Posting<Value> {
@@ -47,17 +55,25 @@ function addEntry<Value>(
   dictionary: TermDictionary<Posting<Value>>,
   entry: SearchEntry<Value>,
 ): void {
-  const contextTokens = tokenizeText(entry.context).filter(
-    (token) => token.text.length === 1 || !isStopWord(token.text),
-  );
-  for (const { text, priority } of entry.names) {
-    const tokens = tokenizeText(text).slice(0, MAX_NAME_WORD_COUNT);
+  const contextWords = tokenizeText(entry.context).map((token) => token.canonical);
+  // A single letter can be a line: A, D, L.
+  const contextText = ` ${contextWords.filter((word) => word.length === 1 || !isStopWord(word)).join(' ')} `;
+  for (const entryName of entry.names) {
+    const tokens = tokenizeText(entryName.text).slice(0, MAX_NAME_WORD_COUNT);
     const keywordMask = tokens.reduce(
       (mask, token, wordIndex) => (isStopWord(token.text) ? mask : mask | (1 << wordIndex)),
       0,
     );
-    const name = { entry, priority, joinedText: joinTokens(tokens), keywordMask, contextTokens };
-    for (const term of listNameTerms(tokens)) {
+    const terms = listNameTerms(tokens);
+    const name = {
+      ...entryName,
+      entry,
+      joinedText: joinTokens(tokens),
+      keywordMask,
+      terms,
+      contextText,
+    };
+    for (const term of terms) {
       dictionary.addPosting(term.text, term.minPrefixLength, { name, term });
     }
   }

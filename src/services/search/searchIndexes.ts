@@ -1,34 +1,42 @@
 import { runToCompletion } from '@/utils/runInSlices';
 
-import { matchToken } from './matchToken';
+import { type MatchesByName, matchTokenInIndexes } from './matchToken';
 import { parseQuery, tokenizeQuery } from './parseQuery';
 import { scoreName, type SearchMatch } from './scoreName';
 import type { IndexedName, SearchIndex } from './searchIndex';
 import { isStopWord, type Token } from './tokenizeText';
 
-function matchTokens<Value>(
+type TokenLookup<Value> = (token: Token) => MatchesByName<Value>;
+
+/** Memoized, since the repairs of a query share most of their words. */
+function createTokenLookup<Value>(
   indexes: SearchIndex<Value>[],
-  tokens: Token[],
   allowsTypos: boolean,
+): TokenLookup<Value> {
+  const matchesByText = new Map<string, MatchesByName<Value>>();
+  return (token) => {
+    const matches =
+      matchesByText.get(token.text) ?? matchTokenInIndexes(indexes, token, allowsTypos);
+    matchesByText.set(token.text, matches);
+    return matches;
+  };
+}
+
+function matchTokens<Value>(
+  tokens: Token[],
+  lookUpToken: TokenLookup<Value>,
 ): SearchMatch<Value>[] {
   const query = parseQuery(tokens);
+  const matchesByWord = query.words.map((word) => (word.isSelective ? lookUpToken(word) : null));
+  const candidates = new Set<IndexedName<Value>>();
+  for (const matchesByName of matchesByWord)
+    matchesByName?.forEach((_, name) => candidates.add(name));
+
   const matches: SearchMatch<Value>[] = [];
-  for (const index of indexes) {
-    const candidates = new Set<IndexedName<Value>>();
-    const matchesByWord = query.words.map((word, wordIndex) => {
-      const isKeyword = word.role === 'keyword';
-      const matchesByName = matchToken(index, word, {
-        allowsPrefix: isKeyword || wordIndex === tokens.length - 1,
-        allowsTypos: isKeyword && allowsTypos,
-      });
-      if (isKeyword) matchesByName.forEach((_, name) => candidates.add(name));
-      return matchesByName;
-    });
-    candidates.forEach((name) => {
-      const match = scoreName(name, query, matchesByWord);
-      if (match) matches.push(match);
-    });
-  }
+  candidates.forEach((name) => {
+    const match = scoreName(name, query, matchesByWord);
+    if (match) matches.push(match);
+  });
   return matches;
 }
 
@@ -41,9 +49,12 @@ function listRepairs(tokens: Token[]): Token[][] {
     const before = tokens.slice(0, index);
     const [next, ...after] = tokens.slice(index + 1);
     const text = token.text + next.text;
-    const joined = [...before, { text, canonical: text }, ...after];
-    const isDroppable = /^[a-z]{1,2}$/.test(token.canonical) && !isStopWord(token.text);
-    return isDroppable ? [joined, [...before, next, ...after]] : [joined];
+    const repairs: Token[][] = [];
+    if (!isStopWord(next.text)) repairs.push([...before, { text, canonical: text }, ...after]);
+    if (!isStopWord(token.text) && /^[a-z]{1,2}$/.test(token.canonical)) {
+      repairs.push([...before, next, ...after]);
+    }
+    return repairs;
   });
 }
 
@@ -68,10 +79,11 @@ export function searchIndexes<Value>(
   for (const index of indexes) runToCompletion(index.buildTask);
   const tokens = tokenizeQuery(text);
 
-  let matches = matchTokens(indexes, tokens, false);
+  const lookUpAsTyped = createTokenLookup(indexes, false);
+  let matches = matchTokens(tokens, lookUpAsTyped);
   if (findBestMatch(matches)?.missingWordCount !== 0) {
-    matches = matchTokens(indexes, tokens, true).concat(
-      ...listRepairs(tokens).map((repair) => matchTokens(indexes, repair, false)),
+    matches = matchTokens(tokens, createTokenLookup(indexes, true)).concat(
+      ...listRepairs(tokens).map((repair) => matchTokens(repair, lookUpAsTyped)),
     );
   }
 

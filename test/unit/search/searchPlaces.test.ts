@@ -169,6 +169,17 @@ describe('ranking', () => {
     },
   );
 
+  it('does not match a part of a former name', () => {
+    expect(listLabels('montmartre')).not.toContain('Grands Boulevards');
+  });
+
+  it.each(['rue de paris', "5 place d'Italie", '10 rue de rivoli'])(
+    'lists nothing above the addresses for %j',
+    (query) => {
+      expect(listLabels(query)).toEqual([]);
+    },
+  );
+
   it('lists no misspelling beside an exact match', () => {
     expect(listLabels('bercy', { filter: 'station' })).toEqual(['Bercy']);
   });
