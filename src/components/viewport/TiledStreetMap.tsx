@@ -6,23 +6,14 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useTileArchive } from '@/hooks/useTileArchive';
 import { useDownloadedTileRequests } from '@/hooks/useTileRequests';
 import { useViewSize } from '@/hooks/useViewSize';
-import type { Coordinate } from '@/models/geo';
-import type { MapMarker, MapPolyline, StreetMapProps } from '@/models/map';
-import { projectCoordinate, unprojectPoint, type WorldPoint } from '@/services/geo/mercator';
-import type { ViewportPolyline } from '@/services/tiles/polylineCells';
+import type { MapMarker, StreetMapProps } from '@/models/map';
+import { projectCoordinate, unprojectPoint } from '@/services/geo/mercator';
+import { projectPolyline } from '@/services/tiles/polylineCells';
 import { projectCamera, unprojectCamera } from '@/services/tiles/streetCamera';
 import type { Viewport } from '@/services/tiles/viewportCamera';
 import { TileViewport, type TileViewportHandle } from './TileViewport';
 import { ViewportMarker } from './ViewportMarker';
 import { ViewportPolylines } from './ViewportPolylines';
-
-const pointsByCoordinates = new WeakMap<Coordinate[], WorldPoint[]>();
-
-function projectPolyline({ coordinates, color, width, isDotted }: MapPolyline): ViewportPolyline {
-  const points = pointsByCoordinates.get(coordinates) ?? coordinates.map(projectCoordinate);
-  pointsByCoordinates.set(coordinates, points);
-  return { points, color, width, isDotted };
-}
 
 const SceneMarker = memo(function SceneMarker({ marker }: { marker: MapMarker }): ReactElement {
   return (

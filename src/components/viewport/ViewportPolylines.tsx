@@ -1,18 +1,17 @@
-import { memo, useContext, type ReactElement } from 'react';
+import { memo, useContext, useDeferredValue, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { TILE_SIZE_POINTS } from '@/services/geo/mercator';
 import {
   buildCellPaths,
   DOT_SPACING,
+  listVisibleCells,
   PATH_UNITS_PER_POINT,
   type ViewportPolyline,
 } from '@/services/tiles/polylineCells';
 import { formatTileKey, type TileAddress } from '@/services/tiles/tileArchive';
-import { compareTiles, listVisibleTiles } from '@/services/tiles/visibleTiles';
 import { TileFrame } from './TileFrame';
 import { ViewportContext } from './ViewportContext';
 
-const CELL_MARGIN_POINTS = 128;
 const CELL_SIZE_UNITS = TILE_SIZE_POINTS * PATH_UNITS_PER_POINT;
 
 interface ViewportPolylinesProps {
@@ -57,9 +56,10 @@ const Cell = memo(function Cell({
  * small views keeps each bitmap near 2 MB, and a pan draws only the cells that it uncovers.
  */
 export function ViewportPolylines({ polylines }: ViewportPolylinesProps): ReactElement[] {
-  const viewport = useContext(ViewportContext);
+  // Deferred, so that tiles are mounted first and React can yield between cells.
+  const viewport = useDeferredValue(useContext(ViewportContext));
   if (viewport === null) throw new Error('ViewportPolylines requires an enclosing TileViewport');
-  return listVisibleTiles(viewport, viewport.camera.zoom, CELL_MARGIN_POINTS)
-    .sort(compareTiles)
-    .map((cell) => <Cell key={formatTileKey(cell)} polylines={polylines} {...cell} />);
+  return listVisibleCells(viewport).map((cell) => (
+    <Cell key={formatTileKey(cell)} polylines={polylines} {...cell} />
+  ));
 }

@@ -1,8 +1,16 @@
 /** Cuts polylines into square cells of SVG paths, so that no drawing surface is ever large. */
-import { getWorldSize, type WorldBounds, type WorldPoint } from '@/services/geo/mercator';
-import { computeBounds } from '@/services/map/camera';
-import { getTileBounds } from './visibleTiles';
+import type { Coordinate } from '@/models/geo';
+import type { MapPolyline } from '@/models/map';
+import {
+  getWorldSize,
+  projectCoordinate,
+  type WorldBounds,
+  type WorldPoint,
+} from '@/services/geo/mercator';
+import { computeBounds, intersectsBounds } from '@/services/map/camera';
 import type { TileAddress } from './tileArchive';
+import type { Viewport } from './viewportCamera';
+import { compareTiles, getTileBounds, listVisibleTiles } from './visibleTiles';
 
 export interface Stroke {
   color: string;
@@ -27,38 +35,53 @@ export const PATH_UNITS_PER_POINT = 10;
 /** The distance between the centers of two dots, in stroke widths. */
 export const DOT_SPACING = 2;
 
+const CELL_MARGIN_POINTS = 128;
 const SEGMENTS_PER_CHUNK = 16;
 
-interface Chunk {
-  points: readonly WorldPoint[];
+interface PolylineIndex {
   bounds: WorldBounds;
+  /** Consecutive chunks share their end point. */
+  chunks: { points: readonly WorldPoint[]; bounds: WorldBounds }[];
 }
 
-const chunksByPoints = new WeakMap<readonly WorldPoint[], Chunk[]>();
+const pointsByCoordinates = new WeakMap<Coordinate[], WorldPoint[]>();
 
-/** Consecutive chunks share their end point. */
-function getChunks(points: readonly WorldPoint[]): Chunk[] {
-  let chunks = chunksByPoints.get(points);
-  if (!chunks) {
-    chunks = [];
+export function projectPolyline({
+  coordinates,
+  color,
+  width,
+  isDotted,
+}: MapPolyline): ViewportPolyline {
+  const points = pointsByCoordinates.get(coordinates) ?? coordinates.map(projectCoordinate);
+  pointsByCoordinates.set(coordinates, points);
+  return { points, color, width, isDotted };
+}
+
+const indexesByPoints = new WeakMap<readonly WorldPoint[], PolylineIndex>();
+
+function getPolylineIndex(points: readonly WorldPoint[]): PolylineIndex {
+  let index = indexesByPoints.get(points);
+  if (!index) {
+    index = { bounds: computeBounds(points), chunks: [] };
     for (let startIndex = 0; startIndex < points.length - 1; startIndex += SEGMENTS_PER_CHUNK) {
       const chunkPoints = points.slice(startIndex, startIndex + SEGMENTS_PER_CHUNK + 1);
-      chunks.push({ points: chunkPoints, bounds: computeBounds(chunkPoints) });
+      index.chunks.push({ points: chunkPoints, bounds: computeBounds(chunkPoints) });
     }
-    chunksByPoints.set(points, chunks);
+    indexesByPoints.set(points, index);
   }
-  return chunks;
+  return index;
 }
 
 function formatPathData(polyline: ViewportPolyline, cell: WorldBounds, worldSize: number): string {
   const margin = polyline.width / worldSize;
-  const touchesCell = ({ bounds }: Chunk): boolean =>
-    bounds.minX < cell.maxX + margin &&
-    bounds.maxX > cell.minX - margin &&
-    bounds.minY < cell.maxY + margin &&
-    bounds.maxY > cell.minY - margin;
-  const chunks = getChunks(polyline.points);
-  if (!chunks.some(touchesCell)) return '';
+  const paddedCell = {
+    minX: cell.minX - margin,
+    minY: cell.minY - margin,
+    maxX: cell.maxX + margin,
+    maxY: cell.maxY + margin,
+  };
+  const { bounds, chunks } = getPolylineIndex(polyline.points);
+  if (!intersectsBounds(bounds, paddedCell)) return '';
 
   const scale = worldSize * PATH_UNITS_PER_POINT;
   const formatPoint = ({ x, y }: WorldPoint): string =>
@@ -67,7 +90,7 @@ function formatPathData(polyline: ViewportPolyline, cell: WorldBounds, worldSize
   let isPreviousChunkDrawn = false;
   for (const chunk of chunks) {
     // A dotted line is drawn whole, so that its dots fall at the same positions in every cell.
-    const isDrawn = polyline.isDotted || touchesCell(chunk);
+    const isDrawn = polyline.isDotted || intersectsBounds(chunk.bounds, paddedCell);
     if (isDrawn && !isPreviousChunkDrawn) data += `M${formatPoint(chunk.points[0])}`;
     if (isDrawn) data += `L${chunk.points.slice(1).map(formatPoint).join(' ')}`;
     isPreviousChunkDrawn = isDrawn;
@@ -75,10 +98,12 @@ function formatPathData(polyline: ViewportPolyline, cell: WorldBounds, worldSize
   return data;
 }
 
-/**
- * Returns the parts of `polylines` that cross `cell`, in drawing order. A cell is addressed like a
- * tile whose `z` is the exact camera zoom. Neighbors with the same stroke share one path.
- */
+/** A cell is addressed like a tile whose `z` is the exact zoom of the camera. */
+export function listVisibleCells(viewport: Viewport): TileAddress[] {
+  return listVisibleTiles(viewport, viewport.camera.zoom, CELL_MARGIN_POINTS).sort(compareTiles);
+}
+
+/** Returns the parts of `polylines` near `cell`, in order. Equal adjacent strokes share a path. */
 export function buildCellPaths(
   polylines: readonly ViewportPolyline[],
   cell: TileAddress,
