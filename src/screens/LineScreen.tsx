@@ -14,6 +14,7 @@ import { formatLineName } from '@/i18n/format';
 import type { Station } from '@/models/transit';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { countLineStations } from '@/services/guidance/lineStrip';
 import { getLine } from '@/services/transit/lines';
 import { toStationPlace } from '@/services/transit/stations';
 
@@ -24,7 +25,6 @@ export function LineScreen({ route: { params } }: RootScreenProps<'Line'>): Reac
   const selectPlace = useMapStore((state) => state.selectPlace);
   const showOverlay = useMapStore((state) => state.showOverlay);
   const line = getLine(params.lineId);
-  const stationCount = new Set(line.stationSequence.flat()).size;
 
   function showLineOnMap(): void {
     showOverlay({ type: 'line', lineId: line.id });
@@ -40,7 +40,7 @@ export function LineScreen({ route: { params } }: RootScreenProps<'Line'>): Reac
     <Screen>
       <ScreenHeader
         title={formatLineName(i18n, line)}
-        subtitle={t('line.stationCount', { count: stationCount })}
+        subtitle={t('line.stationCount', { count: countLineStations(line) })}
         onBack={navigation.goBack}
         trailing={
           // A shuttle's badge is its whole name, which the title already shows.

@@ -4,6 +4,7 @@ import { openPlace } from '../e2e/mapActions';
 import { getLineByName } from '../support/network';
 import { test } from './screenshotTest';
 
+const SECTION_TOP_Y = 200;
 const SECTIONS = ['hours', 'exits', 'accessibility'];
 
 /** A station near each line's junctions. */
@@ -26,6 +27,8 @@ test('the cards of a station', async ({ app, page, captureScreen }) => {
   for (const section of SECTIONS) {
     const row = page.getByRole('button', { name: app.getText(`station:${section}.title`) });
     await row.click();
+    await row.hover();
+    await page.mouse.wheel(0, (await row.boundingBox()).y - SECTION_TOP_Y);
     await captureScreen(`station-${section}`);
     await row.click();
   }

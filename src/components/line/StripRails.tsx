@@ -1,6 +1,6 @@
 /** The tracks of a line strip: straight beside a station, curved at a junction between rows. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { StripRow, StripTrack } from '@/services/guidance/lineStrip';
 

@@ -2,9 +2,9 @@ import type { TicketKind } from '@/models/guidance';
 import type { Leg } from '@/models/route';
 import { createLazyGetter } from '@/utils/createLazyGetter';
 
-export type PricedTicketKind = Exclude<TicketKind, 'sncf'>;
+type PricedTicketKind = Exclude<TicketKind, 'sncf'>;
 
-export interface TicketTerms {
+interface TicketTerms {
   priceCents: number;
   /** How long after the first boarding the ticket still allows a change. */
   transferMinutes: number;

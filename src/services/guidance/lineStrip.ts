@@ -6,7 +6,7 @@ import { getStation } from '@/services/transit/stations';
 
 import { buildLineGraph, listPredecessors, sortStations, type LineGraph } from './lineGraph';
 
-export interface OneWayService {
+interface OneWayService {
   direction: 'up' | 'down';
   terminusId: string;
 }
@@ -48,9 +48,12 @@ function listAdjacentCalls({ patterns }: Line, stationId: string, offset: -1 | 1
   const adjacentIds = patterns
     .filter(({ stationIds }) => stationIds.includes(stationId))
     .sort((left, right) => right.trainsPerHour - left.trainsPerHour)
-    .flatMap(({ stationIds }) =>
-      stationIds.filter((_, index) => stationIds[index - offset] === stationId),
-    );
+    // A pattern round a loop calls at a station twice.
+    .flatMap(({ stationIds }) => [
+      stationIds[stationIds.indexOf(stationId) + offset],
+      stationIds[stationIds.lastIndexOf(stationId) + offset],
+    ])
+    .filter((adjacentId) => adjacentId !== undefined);
   return [...new Set(adjacentIds)];
 }
 
@@ -58,6 +61,7 @@ function classifyStation(
   line: Line,
   graph: LineGraph,
   stationId: string,
+  incomingCount: number,
 ): Pick<StripRow, 'isTerminus' | 'oneWay'> {
   const listAbove = (id: string): string[] => listPredecessors(graph, id);
   const listBelow = (id: string): string[] => graph.get(id)!;
@@ -66,7 +70,7 @@ function classifyStation(
   // Regular trains can all turn back short of the end of the track.
   const isTerminus =
     listBelow(stationId).length === 0 ||
-    listAbove(stationId).length === 0 ||
+    incomingCount === 0 ||
     new Set([...previousIds, ...nextIds]).size === 1;
   if (isTerminus || nextIds.length === 0 || nextIds.some((id) => previousIds.includes(id))) {
     return { isTerminus, oneWay: null };
@@ -95,6 +99,10 @@ function findLane(graph: LineGraph, openTracks: OpenTrack[], stationId: string):
   return openTracks.length;
 }
 
+export function countLineStations(line: Line): number {
+  return new Set(line.stationSequence.flat()).size;
+}
+
 export function buildLineStrip(line: Line): StripRow[] {
   const [trunk, ...branches] = [...line.stationSequence].sort(
     (left, right) => right.length - left.length,
@@ -105,6 +113,7 @@ export function buildLineStrip(line: Line): StripRow[] {
   return sortStations(graph).map((stationId) => {
     const lane = findLane(graph, openTracks, stationId);
     const passingTracks = openTracks.filter((track) => track.targetId !== stationId);
+    const incomingCount = openTracks.length - passingTracks.length;
     const outgoingTracks = graph.get(stationId)!.map((targetId) => ({ targetId, lane }));
 
     function getRowLane(track: OpenTrack): number {
@@ -121,9 +130,9 @@ export function buildLineStrip(line: Line): StripRow[] {
         topLane: track.lane,
         bottomLane: getRowLane(track),
       })),
-      incomingCount: openTracks.length - passingTracks.length,
+      incomingCount,
       outgoingCount: outgoingTracks.length,
-      ...classifyStation(line, graph, stationId),
+      ...classifyStation(line, graph, stationId, incomingCount),
     };
     openTracks = passingTracks.map((track) => ({ ...track, lane: getRowLane(track) }));
     openTracks.splice(lane, 0, ...outgoingTracks);
