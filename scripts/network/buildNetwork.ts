@@ -28,7 +28,7 @@ export async function buildNetwork(options: NetworkBuildOptions): Promise<void> 
   const corrections = readCorrections(path.join(options.contentDirectory, 'network'));
   const positionsPath = path.join(options.contentDirectory, 'diagram', 'stationPositions.json');
   const diagramPositions = readJsonFile(positionsPath, diagramPositionsSchema);
-  const boundaries = readBoundaries(options.boundariesDirectory);
+  const boundaries = await readBoundaries(options.boundariesDirectory);
   const feed = await readNetworkFeed(options.feedPath, options.serviceDate, corrections.lines);
 
   console.error(`Compiling ${feed.lines.length} lines`);

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import type { Coordinate } from '@/models/geo';
 
+import { readCsvFile } from '../common/readCsvFile';
 import { readJsonFile } from '../common/readJsonFile';
 
 const ringsSchema = z.array(z.array(z.array(z.number())));
@@ -31,9 +32,16 @@ const arrondissementSchema = z.object({ c_ar: z.int().min(1).max(20) }).transfor
   isCityCenter: true,
 }));
 
-const townSchema = z
-  .object({ nom: z.string().min(1) })
-  .transform(({ nom }) => ({ name: nom, isCityCenter: false }));
+/** The boundary files drop a name's article ("Lilas") and predate some renamings. */
+async function createTownSchema(townsPath: string): Promise<z.ZodType<Locality>> {
+  const towns = await readCsvFile(townsPath, z.object({ insee: z.string(), name: z.string() }), {
+    filter: (record) => record.type === 'commune-actuelle',
+  });
+  const namesByCode = new Map(towns.map(({ insee, name }) => [insee, name]));
+  return z
+    .object({ code: z.string(), nom: z.string().min(1) })
+    .transform(({ code, nom }) => ({ name: namesByCode.get(code) ?? nom, isCityCenter: false }));
+}
 
 function readBoundaryFile(filePath: string, localitySchema: z.ZodType<Locality>): Boundary[] {
   const featureSchema = z.object({ properties: localitySchema, geometry: geometrySchema });
@@ -41,8 +49,11 @@ function readBoundaryFile(filePath: string, localitySchema: z.ZodType<Locality>)
   return features.map(({ properties, geometry }) => ({ locality: properties, geometry }));
 }
 
-/** Reads arrondissements.geojson, then every communes-*.geojson, from `boundariesDirectory`. */
-export function readBoundaries(boundariesDirectory: string): Boundary[] {
+/** Reads arrondissements.geojson, then every communes-*.geojson, named by communes-population.csv. */
+export async function readBoundaries(boundariesDirectory: string): Promise<Boundary[]> {
+  const townSchema = await createTownSchema(
+    path.join(boundariesDirectory, 'communes-population.csv'),
+  );
   const arrondissementsPath = path.join(boundariesDirectory, 'arrondissements.geojson');
   const townPaths = readdirSync(boundariesDirectory)
     .filter((fileName) => /^communes-.*\.geojson$/.test(fileName))

@@ -17,9 +17,11 @@ function createBoundaryFile(properties: object, west: number, east: number) {
   return { features: [{ properties, geometry: { type: 'Polygon', coordinates: [ring] } }] };
 }
 
+const TOWNS_CSV = 'insee,name,type\n93045,Les Lilas,commune-actuelle\n';
+
 const JSON_FILES: Record<string, unknown> = {
   'boundaries/arrondissements.geojson': createBoundaryFile({ c_ar: 1 }, 2.29, 2.315),
-  'boundaries/communes-94.geojson': createBoundaryFile({ nom: 'Ivry' }, 2.29, 2.34),
+  'boundaries/communes-93.geojson': createBoundaryFile({ code: '93045', nom: 'Lilas' }, 2.29, 2.34),
   'content/diagram/stationPositions.json': { A: [12, 34] },
   'content/network/lines.json': [
     { id: 'M', shortName: '1', mode: 'metro' },
@@ -40,6 +42,7 @@ export function setUpNetworkBuild() {
       mkdirSync(resolvePath(path.dirname(fileName)), { recursive: true });
       writeFileSync(resolvePath(fileName), JSON.stringify(value));
     }
+    writeFileSync(resolvePath('boundaries/communes-population.csv'), TOWNS_CSV);
     writeFeedZip(resolvePath('feed.zip'), tables);
     return buildNetwork({
       feedPath: resolvePath('feed.zip'),

@@ -14,7 +14,7 @@ describe('a valid feed', () => {
     ],
     ['is moved onto the rails', { id: 'B', lat: 48.85, lon: 2.31 }],
     ['is central in an arrondissement', { id: 'A', locality: 'Paris 1er', isCityCenter: true }],
-    ['is not central in a town', { id: 'D', locality: 'Ivry', isCityCenter: false }],
+    ['is not central in a town', { id: 'D', locality: 'Les Lilas', isCityCenter: false }],
     ['applies a corrected locality', { id: 'E', locality: 'Vernon' }],
     [
       'lists its lines in display order',

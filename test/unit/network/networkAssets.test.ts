@@ -67,6 +67,7 @@ describe('stations', () => {
     ['Tuileries', 'Paris 1er', true],
     ['Porte de Clignancourt', 'Paris 18e', true],
     ['La Défense', 'Puteaux', false],
+    ['Mairie des Lilas', 'Les Lilas', false],
     ['Vernon - Giverny', 'Vernon', false],
   ])('locate %s in %s', (name, locality, isCityCenter) => {
     expect(getStationByName(name)).toMatchObject({ locality, isCityCenter });
