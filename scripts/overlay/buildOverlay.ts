@@ -78,9 +78,9 @@ function buildLevel(level: DetailLevel, { stations, lines, tracks }: OverlaySour
   return {
     anchors: encodePoints(layouts.map(({ anchor }) => anchor)),
     labelSides: layouts.map(({ labelSides }) => labelSides).join(' '),
-    connectors: Object.fromEntries(
-      layouts.flatMap(({ connector }, index) =>
-        connector.length > 0 ? [[index, encodePoints(connector)]] : [],
+    platformDots: Object.fromEntries(
+      layouts.flatMap(({ platformDots }, index) =>
+        platformDots.length > 0 ? [[index, encodePoints(platformDots)]] : [],
       ),
     ),
     paths: paths

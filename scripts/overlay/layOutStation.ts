@@ -8,12 +8,14 @@ import { searchAround, type PlacedSample, type SampleIndex } from './separatePat
 
 export interface StationLayout {
   anchor: Point;
-  /** Runs from `anchor` to each line that the dot does not touch. Empty if it touches them all. */
-  connector: Point[];
+  /** Further dots, on the lines that pass too far from `anchor`. */
+  platformDots: Point[];
   labelSides: string;
 }
 
-const MIN_CONNECTOR_ZOOM = 13;
+const MIN_PLATFORM_DOT_ZOOM = 13;
+/** Minimum distance between two dots of a station, in dot diameters. */
+const PLATFORM_DOT_SPACING_RATIO = 1.4;
 /** Weight of the distance to the platforms, against the distances to the lines. */
 const PLATFORM_WEIGHT = 0.4;
 
@@ -88,12 +90,16 @@ export function layOutStation(
   const anchor = computeCentroid(
     meetingPoints.filter((point) => computeDistance(point, medoid) <= 2 * dotRadius),
   );
-  const missedPoints = meetingPoints.filter(
-    (point) => level.zoom >= MIN_CONNECTOR_ZOOM && computeDistance(point, anchor) > dotRadius + 1,
-  );
+  const dots = [anchor];
+  for (const point of level.zoom >= MIN_PLATFORM_DOT_ZOOM ? meetingPoints : []) {
+    const isApart = dots.every(
+      (dot) => computeDistance(point, dot) > PLATFORM_DOT_SPACING_RATIO * level.interchangeSize,
+    );
+    if (isApart) dots.push(point);
+  }
   return {
     anchor,
-    connector: missedPoints.flatMap((point) => [anchor, point]),
+    platformDots: dots.slice(1),
     labelSides: rankLabelSides(station, anchor, level, sampleIndex),
   };
 }

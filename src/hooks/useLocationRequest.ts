@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/contexts/AppContext';
 import type { Place } from '@/models/place';
@@ -35,10 +36,7 @@ export function useLocationRequest(
   const problem = state === 'locating' ? null : state;
   const requestIdRef = useRef(0);
   // A fix can take 15 s, by which time the caller has rendered again.
-  const onLocatedRef = useRef(onLocated);
-  useEffect(() => {
-    onLocatedRef.current = onLocated;
-  });
+  const notifyLocated = useLatestCallback(onLocated);
 
   const cancelRequest = useCallback(() => {
     requestIdRef.current += 1;
@@ -49,7 +47,7 @@ export function useLocationRequest(
   function acceptFix(fix: LocationFix): void {
     setState(null);
     const label = t('nearStation', { station: fix.nearest.station.name });
-    onLocatedRef.current(toOriginPlace(fix, label), fix);
+    notifyLocated(toOriginPlace(fix, label), fix);
   }
 
   async function requestLocation(): Promise<void> {
@@ -61,13 +59,13 @@ export function useLocationRequest(
     else setState(result);
   }
 
-  const resumeAfterSettings = useEffectEvent(async () => {
-    const isBlocked = problem?.status === 'denied' || problem?.status === 'services_off';
-    if (isBlocked && (await canReadPosition(locationSource))) await requestLocation();
-  });
+  // On return from the system settings, a request that they have unblocked goes on by itself.
+  const isBlocked = problem?.status === 'denied' || problem?.status === 'services_off';
+  const resumeRequest = useEffectEvent(requestLocation);
   useEffect(() => {
-    if (isInForeground) void resumeAfterSettings();
-  }, [isInForeground]);
+    if (!isBlocked || !isInForeground) return;
+    void canReadPosition(locationSource).then((canRead) => (canRead ? resumeRequest() : undefined));
+  }, [isBlocked, isInForeground, locationSource]);
 
   return { isLocating: state === 'locating', problem, requestLocation, cancelRequest, acceptFix };
 }

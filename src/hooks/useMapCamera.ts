@@ -33,12 +33,20 @@ export function useMapCamera(area: MapArea, isVisible: boolean): MapCamera {
   const overlay = useMapStore((state) => state.overlay);
   const [camera, setCamera] = useState(INITIAL_CAMERA);
   const viewRef = useRef<StreetMapHandle>(null);
+  // Lets quick taps on a zoom button add up while the first one is still animating.
+  const pendingCameraRef = useRef<Camera>(null);
   const maxZoom = isOnline ? MAX_ONLINE_ZOOM : MAX_OFFLINE_ZOOM;
 
+  function settleCamera(settledCamera: Camera): void {
+    pendingCameraRef.current = null;
+    setCamera(settledCamera);
+  }
+
   function moveCamera(target: Camera): void {
+    pendingCameraRef.current = target;
     // While the diagram is shown there is no view; the next one mounts at `camera`.
     if (viewRef.current) viewRef.current.animateCamera(target);
-    else setCamera(target);
+    else settleCamera(target);
   }
 
   function showCoordinate(target: Coordinate): void {
@@ -52,10 +60,11 @@ export function useMapCamera(area: MapArea, isVisible: boolean): MapCamera {
 
   /** Lands on a whole zoom, where tiles are sharpest. */
   function zoomBy(zoomDelta: number): void {
-    const requestedZoom = Math.round(camera.zoom) + zoomDelta;
+    const startCamera = pendingCameraRef.current ?? camera;
+    const requestedZoom = Math.round(startCamera.zoom) + zoomDelta;
     if (requestedZoom > maxZoom) reportZoomLimit();
     const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, requestedZoom));
-    moveCamera(unprojectCamera(reframeAtZoom(projectCamera(camera), zoom, area.insets)));
+    moveCamera(unprojectCamera(reframeAtZoom(projectCamera(startCamera), zoom, area.insets)));
   }
 
   const frameOverlay = useEffectEvent((target: MapOverlay) =>
@@ -74,7 +83,7 @@ export function useMapCamera(area: MapArea, isVisible: boolean): MapCamera {
     camera,
     viewRef,
     maxZoom,
-    onCameraSettle: setCamera,
+    onCameraSettle: settleCamera,
     onZoomLimit: reportZoomLimit,
     showCoordinate,
     zoomBy,

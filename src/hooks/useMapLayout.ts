@@ -1,8 +1,8 @@
-import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import type { MapArea } from '@/services/map/camera';
 
 import { useOverlayFontScale } from './useOverlayFontScale';
@@ -31,8 +31,9 @@ export interface SheetLayout {
 /** Returns the area of the map that `panel` leaves uncovered, and the heights of a sheet. */
 export function useMapLayout(panel: MapPanel): { area: MapArea; sheetLayout: SheetLayout } {
   const { width, height: windowHeight } = useSafeAreaFrame();
-  const height = windowHeight - useBottomTabBarHeight();
-  const top = useSafeAreaInsets().top + MODE_SWITCHER_HEIGHT;
+  const safeInsets = useSafeAreaInsets();
+  const height = windowHeight - TAB_BAR_HEIGHT - safeInsets.bottom;
+  const top = safeInsets.top + MODE_SWITCHER_HEIGHT;
   const fontScale = useOverlayFontScale();
   const lift = useSharedValue(0);
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/launchApp';
 import { countMarkers, getPlaceSheet, getSettledCamera, launchMap } from '../support/mapScreen';
@@ -141,6 +141,16 @@ describe('a route on the map', () => {
     expect(countMarkers('transfer')).toBe(0);
     expect(screen.getByRole('button', { name: 'Search' })).toBeOnTheScreen();
   });
+});
+
+test('two quick taps on a zoom button add up', async () => {
+  await launchMap();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+  await waitForCamera();
+
+  expect(getSettledCamera().zoom).toBeCloseTo(11);
 });
 
 test('the offline indicator follows the connection', async () => {

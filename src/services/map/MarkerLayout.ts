@@ -17,6 +17,9 @@ export const MARKER_MARGIN = 120;
 
 /** The halo and the empty corners of a label's frame, which may reach over a symbol's frame. */
 const LABEL_OVERHANG = 2;
+/** Up to this many markers, labels need no thinning out. */
+const MAX_SPARSE_MARKER_COUNT = 24;
+const MIN_LABEL_SPACING = 1;
 const STRONG_FONT_INCREMENT = 1.5;
 const EMPTY_FRAME: Frame = { left: 0, top: 0, width: 0, height: 0 };
 /** By the x of the label's direction, plus 1. */
@@ -119,7 +122,8 @@ export class MarkerLayout {
   placeLabels(emphasis: 'normal' | 'strong' = 'normal'): void {
     const isStrong = emphasis === 'strong';
     const fontSize = this.level.fontSize + (isStrong ? STRONG_FONT_INCREMENT : 0);
-    const spacing = isStrong ? 0 : this.level.labelSpacing;
+    const isSparse = this.markersById.size <= MAX_SPARSE_MARKER_COUNT;
+    const spacing = isStrong || isSparse ? MIN_LABEL_SPACING : this.level.labelSpacing;
     for (const marker of this.unlabeledMarkers) {
       const isPlaced = this.placeLabel(marker, fontSize, spacing, true);
       if (!isPlaced && isStrong) this.placeLabel(marker, fontSize, spacing, false);

@@ -27,8 +27,8 @@ export interface EncodedLevel {
   anchors: string;
   /** For each anchor, the label sides as digits, least crossed by lines first; space-separated. */
   labelSides: string;
-  /** By anchor index: the path from an interchange's dot to the lines that miss it. */
-  connectors: Record<number, string>;
+  /** By anchor index: further dots, on the lines that pass too far from the anchor. */
+  platformDots: Record<number, string>;
   /** In drawing order. `bounds` is in points: minX, minY, maxX, maxY. */
   paths: { lineId: string; bounds: number[]; points: string; badgePoints: string }[];
 }
@@ -42,7 +42,7 @@ export interface EncodedOverlay {
 export interface StationFeature extends WorldPoint {
   station: Station;
   labelSides: string;
-  getConnector: (() => Coordinate[]) | null;
+  platformDots: WorldPoint[] | null;
 }
 
 export interface PoiFeature extends WorldPoint {
@@ -82,8 +82,7 @@ function decodeLevel(levelZoom: number): LevelFeatures {
       x: pair[0] / worldSize,
       y: pair[1] / worldSize,
     }));
-  const createCoordinatesGetter = (text: string): (() => Coordinate[]) =>
-    createLazyGetter(() => decodePoints(text).map(unprojectPoint));
+
   const labelSides = level.labelSides.split(' ');
 
   return {
@@ -92,9 +91,7 @@ function decodeLevel(levelZoom: number): LevelFeatures {
       y,
       station: getStation(stationIds[index]),
       labelSides: labelSides[index],
-      getConnector: level.connectors[index]
-        ? createCoordinatesGetter(level.connectors[index])
-        : null,
+      platformDots: level.platformDots[index] ? decodePoints(level.platformDots[index]) : null,
     })),
     paths: level.paths.map((path, index) => {
       const [minX, minY, maxX, maxY] = path.bounds.map((value) => value / worldSize);
@@ -102,7 +99,7 @@ function decodeLevel(levelZoom: number): LevelFeatures {
         key: `${levelZoom}/${index}`,
         line: getLine(path.lineId),
         bounds: { minX, minY, maxX, maxY },
-        getCoordinates: createCoordinatesGetter(path.points),
+        getCoordinates: createLazyGetter(() => decodePoints(path.points).map(unprojectPoint)),
         getBadgePoints: createLazyGetter(() => decodePoints(path.badgePoints)),
       };
     }),

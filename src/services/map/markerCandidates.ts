@@ -61,6 +61,17 @@ export function createStationCandidate(
   return createCandidate(feature, place, symbol, level.stopSize, labelSides);
 }
 
+/** A further dot of `station`'s candidate. It selects the same place, and has no name. */
+export function createPlatformCandidate(
+  station: MarkerCandidate,
+  { x, y }: WorldPoint,
+  dotIndex: number,
+  size: number,
+): MarkerCandidate {
+  const symbolFrame = createCenteredFrame(size, size);
+  return { ...station, id: `${station.id}/${dotIndex}`, x, y, symbolFrame, labelSides: '' };
+}
+
 export function createPoiCandidate(
   feature: PoiFeature,
   language: Language,

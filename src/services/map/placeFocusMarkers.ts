@@ -31,7 +31,7 @@ import type { SceneContext } from './SceneRequest';
 
 const END_SIZE = 15;
 const TRANSFER_SIZE = 22;
-const MIN_STOP_SIZE = 8;
+const MIN_STOP_SIZE = 9;
 const PATH_SAMPLE_SPACING = 8;
 const ALL_LABEL_SIDES = '01234567';
 /** Fractions of a path's visible length at which its badge is tried. */

@@ -14,6 +14,7 @@ import type { PoiFeature, StationFeature } from './mapData';
 import {
   createBadgeCandidate,
   createCandidate,
+  createPlatformCandidate,
   createPoiCandidate,
   createStationCandidate,
 } from './markerCandidates';
@@ -24,8 +25,8 @@ import type { SceneContext } from './SceneRequest';
 const CITY_ZOOM = 12;
 /** From this zoom, every station keeps its symbol: nothing else is placed before them. */
 const ALL_STATIONS_ZOOM = 14;
-/** Below ALL_STATIONS_ZOOM, this many stations get their name before any other symbol. */
-const HUB_COUNT = 6;
+/** Below ALL_STATIONS_ZOOM, a Paris station with this many lines is named before all else. */
+const MIN_HUB_LINE_COUNT = 4;
 /** Points of interest up to this rank go before the names of ordinary stations. */
 const MAX_LANDMARK_RANK = 15;
 const LANDMARK_DIRECTIONS = [{ x: 0, y: 0 }, ...LABEL_DIRECTIONS];
@@ -40,6 +41,14 @@ const POI_SPACING = 6;
 const BADGE_SPACING = 3;
 const OBSTACLE_CLEARANCE = 8;
 
+function isHub({ station }: StationFeature): boolean {
+  return station.isCityCenter && station.lineIds.length >= MIN_HUB_LINE_COUNT;
+}
+
+function isInCityCenter({ poi }: PoiFeature): boolean {
+  return getStation(poi.nearestStationId).isCityCenter;
+}
+
 function placeStations({ layout, request, level }: SceneContext, stations: StationFeature[]): void {
   const { stationSpacing, stopSize } = level;
   // Where stations are thinned out, a symbol without a name says nothing, except on a line.
@@ -47,15 +56,24 @@ function placeStations({ layout, request, level }: SceneContext, stations: Stati
   for (let index = 0; index < stations.length && !layout.isFull; index++) {
     if (layout.hasSymbolNear(stations[index], stationSpacing + stopSize / 2)) continue;
     const candidate = createStationCandidate(stations[index], request, level);
-    if (needsLabel) layout.placeLabeledSymbol(candidate, stationSpacing);
-    else layout.placeSymbol(candidate, stationSpacing);
+    const isPlaced = needsLabel
+      ? layout.placeLabeledSymbol(candidate, stationSpacing)
+      : layout.placeSymbol(candidate, stationSpacing);
+    if (!isPlaced || request.mode === 'street') continue;
+    stations[index].platformDots?.forEach((dot, dotIndex) =>
+      layout.placeSymbol(
+        createPlatformCandidate(candidate, dot, dotIndex, stopSize),
+        stationSpacing,
+      ),
+    );
   }
 }
 
 /** Tries the landmark's own position, then those around it, since a station often stands there. */
 function placeLandmark({ layout, request, level }: SceneContext, feature: PoiFeature): void {
   const candidate = createPoiCandidate(feature, request.language, LANDMARK_SIZE);
-  const displacement = level.zoom === CITY_ZOOM ? LANDMARK_SIZE / 2 : LANDMARK_SIZE;
+  const displacement =
+    level.zoom === CITY_ZOOM && isInCityCenter(feature) ? LANDMARK_SIZE / 2 : LANDMARK_SIZE;
   const distance = displacement / getWorldSize(request.camera.zoom);
   LANDMARK_DIRECTIONS.some((direction) => {
     candidate.x = feature.x + direction.x * distance;
@@ -94,9 +112,10 @@ function placeLineBadges(
   }
 }
 
-function isPoiShown({ poi }: PoiFeature, level: DetailLevel): boolean {
+function isPoiShown(feature: PoiFeature, level: DetailLevel): boolean {
+  const { poi } = feature;
   if (poi.rank > level.maxPoiRank) return false;
-  if (!getStation(poi.nearestStationId).isCityCenter) return true;
+  if (!isInCityCenter(feature)) return true;
   // A main-line station would repeat the name of its metro station.
   return poi.category === 'transport' ? level.zoom > ALL_STATIONS_ZOOM : level.zoom >= CITY_ZOOM;
 }
@@ -123,13 +142,12 @@ function placeFeatures(
   }
 
   const shownPois = pois.filter((feature) => isPoiShown(feature, level));
-  const leadingCount = showsAllStations ? stations.length : HUB_COUNT;
-  placeStations(context, stations.slice(0, leadingCount));
+  placeStations(context, showsAllStations ? stations : stations.filter(isHub));
   if (!showsAllStations) layout.placeLabels();
   for (const feature of shownPois.filter(({ poi }) => poi.rank <= MAX_LANDMARK_RANK)) {
     placeLandmark(context, feature);
   }
-  placeStations(context, stations.slice(leadingCount));
+  if (!showsAllStations) placeStations(context, stations);
   layout.placeLabels();
   for (const feature of shownPois) {
     if (layout.isFull) return;

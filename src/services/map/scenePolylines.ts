@@ -1,6 +1,7 @@
 import { overlayColors } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
 import type { MapPolyline } from '@/models/map';
+import { unprojectPoint } from '@/services/geo/mercator';
 import { toStationPlace } from '@/services/transit/stations';
 
 import { getViewBounds, intersectsBounds } from './camera';
@@ -16,6 +17,8 @@ const MIN_CASING_ZOOM = 12;
 const CASING_WIDTH_RATIO = 1.45;
 /** Alpha suffix of the lines behind a highlight. */
 const DIMMED_ALPHA = '38';
+
+const CONNECTOR_WIDTH = 2;
 
 const CONNECTOR_Z_INDEX = 500;
 const WALK_Z_INDEX = 600;
@@ -64,24 +67,29 @@ export function buildNetworkPolylines(
   return polylines;
 }
 
-/** The bars that join an interchange's dot to the lines that run some way from it. */
+/** The bars that join the dots of a spread-out interchange. */
 export function buildConnectorPolylines({
   request,
   level,
   features,
   layout,
 }: SceneContext): MapPolyline[] {
-  const { interchangeBorder, interchangeFill } = overlayColors[request.scheme];
-  const width = level.interchangeSize / 2;
+  const color = overlayColors[request.scheme].label;
   const polylines: MapPolyline[] = [];
-  for (const { station, getConnector } of features.stations) {
-    if (!getConnector || !layout.hasPlace(toStationPlace(station))) continue;
-    const id = `connector/${station.id}`;
+  features.stations.forEach((feature) => {
+    const { station, platformDots } = feature;
+    if (!platformDots || !layout.hasPlace(toStationPlace(station))) return;
+    const coordinates = platformDots.flatMap((dot) => [feature, dot]).map(unprojectPoint);
     polylines.push(
-      createPolyline(id, getConnector(), interchangeBorder, width, CONNECTOR_Z_INDEX),
-      createPolyline(id, getConnector(), interchangeFill, width - 2.5, CONNECTOR_Z_INDEX + 1),
+      createPolyline(
+        `${level.zoom}/${station.id}`,
+        coordinates,
+        color,
+        CONNECTOR_WIDTH,
+        CONNECTOR_Z_INDEX,
+      ),
     );
-  }
+  });
   return polylines;
 }
 

@@ -147,6 +147,14 @@ describe('stations and lines', () => {
     expect(hiddenStations.map(({ name }) => name)).toEqual([]);
   });
 
+  test('an interchange with distant platforms has several dots and one name', () => {
+    const station = getStationPlace('Montparnasse - Bienvenüe');
+    const dots = buildScene(station).markers.filter(({ place }) => place?.refId === station.refId);
+
+    expect(dots.length).toBeGreaterThan(1);
+    expect(dots.filter(({ label }) => label)).toHaveLength(1);
+  });
+
   test('a plain metro stop appears only from zoom 13', () => {
     const station = getStationPlace('Alésia');
 

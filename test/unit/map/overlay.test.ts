@@ -83,7 +83,9 @@ describe('the bundled overlay', () => {
   test('matches the bundled network (otherwise run `npm run data:overlay`)', () => {
     const { stations } = bundledMapData.getLevelFeatures(16);
     const misplacedFeatures = stations.filter(
-      (feature) => computeDistanceMeters(unprojectPoint(feature), feature.station) > 100,
+      (feature) =>
+        computeDistanceMeters(unprojectPoint(feature), feature.station) >
+        (feature.station.lineIds.length > 1 ? 300 : 30),
     );
 
     expect(stations).toHaveLength(listStations().length);
