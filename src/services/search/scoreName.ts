@@ -51,7 +51,7 @@ function getContextCost(
   contextText: string,
 ): number | undefined {
   if (!allowsContext) return undefined;
-  if (contextText.includes(` ${canonical} `)) return CONTEXT_WORD_COST;
+  if (contextText.includes(` ${text.length === 1 ? text : canonical} `)) return CONTEXT_WORD_COST;
   return contextText.includes(` ${text}`) ? CONTEXT_PREFIX_COST : undefined;
 }
 

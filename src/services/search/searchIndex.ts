@@ -51,13 +51,20 @@ export function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.canonical).join('');
 }
 
+/** A single letter is a line here: neither the article "l" nor the abbreviation of "rue". */
+function toContextText(context: string): string {
+  const words = tokenizeText(context).flatMap(({ text, canonical }) => {
+    if (text.length === 1) return text;
+    return isStopWord(text) ? [] : canonical;
+  });
+  return ` ${words.join(' ')} `;
+}
+
 function addEntry<Value>(
   dictionary: TermDictionary<Posting<Value>>,
   entry: SearchEntry<Value>,
 ): void {
-  const contextWords = tokenizeText(entry.context).map((token) => token.canonical);
-  // A single letter can be a line: A, D, L.
-  const contextText = ` ${contextWords.filter((word) => word.length === 1 || !isStopWord(word)).join(' ')} `;
+  const contextText = toContextText(entry.context);
   for (const entryName of entry.names) {
     const tokens = tokenizeText(entryName.text).slice(0, MAX_NAME_WORD_COUNT);
     const keywordMask = tokens.reduce(

@@ -29,8 +29,9 @@ function matchTokens<Value>(
   const query = parseQuery(tokens);
   const matchesByWord = query.words.map((word) => (word.isSelective ? lookUpToken(word) : null));
   const candidates = new Set<IndexedName<Value>>();
-  for (const matchesByName of matchesByWord)
+  for (const matchesByName of matchesByWord) {
     matchesByName?.forEach((_, name) => candidates.add(name));
+  }
 
   const matches: SearchMatch<Value>[] = [];
   candidates.forEach((name) => {

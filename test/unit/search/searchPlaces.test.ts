@@ -88,6 +88,7 @@ const STATION_CASES = {
     'Bastille station, Paris, France': 'Bastille',
     'metro louvre': 'Louvre - Rivoli',
     'chatelet rer b': 'Châtelet - Les Halles',
+    'montigny ligne r': 'Montigny-sur-Loing',
     'hotel oberkampf': 'Oberkampf',
   },
 };
