@@ -1,0 +1,32 @@
+import RBush from 'rbush';
+
+import type { RoundedShape } from '@/models/diagram';
+
+import { padBox, type Box } from '../../tiles/geometry';
+import { getShapeBox, measureGap } from './shapes';
+
+/** A spatial index of values that each occupy one or more shapes. */
+export class ShapeIndex<Value> {
+  private readonly tree = new RBush<Box & { shape: RoundedShape; value: Value }>();
+
+  insert(shapes: readonly RoundedShape[], value: Value): void {
+    for (const shape of shapes) this.tree.insert({ ...getShapeBox(shape), shape, value });
+  }
+
+  /** Lists the distinct values that are less than `clearance` away from any of `shapes`. */
+  listNear(shapes: readonly RoundedShape[], clearance: number): Value[] {
+    const values = new Set<Value>();
+    for (const shape of shapes) {
+      for (const entry of this.tree.search(padBox(getShapeBox(shape), clearance))) {
+        if (!values.has(entry.value) && measureGap(shape, entry.shape) < clearance) {
+          values.add(entry.value);
+        }
+      }
+    }
+    return [...values];
+  }
+
+  isClear(shapes: readonly RoundedShape[], clearance: number): boolean {
+    return shapes.every((shape) => this.listNear([shape], clearance).length === 0);
+  }
+}

@@ -1,0 +1,84 @@
+import type { PagePoint } from '@/models/diagram';
+import type { Line } from '@/models/transit';
+import { getLine } from '@/services/transit/lines';
+
+import { computeDistance, interpolatePoint } from '../../tiles/geometry';
+import { measureBadge } from '../draw/drawBadge';
+import { ShapeIndex } from '../geometry/ShapeIndex';
+import { offsetPoint } from '../geometry/shapes';
+import type { NetworkLayout, StationNode } from '../layout/layOutNetwork';
+import { indexArtwork } from '../layout/obstacles';
+import { getItemShape, type PlacedItem, type PlacedLabel } from './labelCandidates';
+
+/** Fractions of a straight run at which a badge is tried. */
+const RUN_FRACTIONS = [0.5, 0.35, 0.65];
+// Lengths as multiples of the badge's height.
+const MIN_RUN_LENGTH = 2;
+const MIN_SPACING_ALONG_LINE = 17;
+const MIN_CLEARANCE = 0.35;
+
+function createBadgeItem(line: Line, center: PagePoint, height: number): PlacedItem {
+  const content = { type: 'line', line } as const;
+  const width = measureBadge(content, height);
+  return {
+    content,
+    width,
+    height,
+    start: offsetPoint(center, 180, width / 2),
+    end: offsetPoint(center, 0, width / 2),
+  };
+}
+
+function isBadgeOfLine({ content }: PlacedItem, line: Line): boolean {
+  return typeof content !== 'string' && content.type === 'line' && content.line === line;
+}
+
+/** Repeats each line's badge on its longest straight runs: a phone rarely shows a terminus. */
+export function placeLineBadges(
+  layout: NetworkLayout,
+  nodes: readonly StationNode[],
+  labels: readonly PlacedLabel[],
+  height: number,
+): PlacedItem[] {
+  const artwork = indexArtwork(layout);
+  const occupied = new ShapeIndex<true>();
+  occupied.insert(
+    [...nodes.map((node) => node.symbol), ...labels.flatMap((label) => label.shapes)],
+    true,
+  );
+  const clearance = MIN_CLEARANCE * height;
+  const labelItems = labels.flatMap((label) => label.items);
+  const runs = layout.tracks
+    .flatMap(({ lineId, points }) =>
+      points.slice(1).map((end, index) => {
+        const start = points[index];
+        return { line: getLine(lineId), start, end, length: computeDistance(start, end) };
+      }),
+    )
+    .filter(({ length }) => length >= MIN_RUN_LENGTH * height)
+    .sort((first, second) => second.length - first.length);
+
+  const badges: PlacedItem[] = [];
+  for (const { line, start, end } of runs) {
+    const lineBadges = [...labelItems, ...badges].filter((item) => isBadgeOfLine(item, line));
+    const candidates = RUN_FRACTIONS.map((fraction) =>
+      createBadgeItem(line, interpolatePoint(start, end, fraction), height),
+    );
+    const badge = candidates.find((candidate) => {
+      const shapes = [getItemShape(candidate)];
+      return (
+        lineBadges.every(
+          (other) =>
+            computeDistance(other.start, candidate.start) >= MIN_SPACING_ALONG_LINE * height,
+        ) &&
+        // The badge's own line is the only artwork under it.
+        artwork.listNear(shapes, clearance / 2).length === 1 &&
+        occupied.isClear(shapes, clearance)
+      );
+    });
+    if (!badge) continue;
+    badges.push(badge);
+    occupied.insert([getItemShape(badge)], true);
+  }
+  return badges;
+}

@@ -1,0 +1,35 @@
+import { DIAGRAM_DETAIL_LEVEL } from '@/models/diagram';
+import { getLine } from '@/services/transit/lines';
+
+import type { Sheet } from './buildSheets';
+import { ShapeIndex } from './geometry/ShapeIndex';
+import type { NetworkLayout } from './layout/layOutNetwork';
+import { indexArtwork } from './layout/obstacles';
+
+/**
+ * Describes each label or symbol that overlaps another one. On the detail sheet, also each label
+ * that overlaps a line, and each symbol that overlaps a line that does not serve its station.
+ */
+export function listOverlaps(layout: NetworkLayout, { level, nodes, labels }: Sheet): string[] {
+  const drawn = level === DIAGRAM_DETAIL_LEVEL ? indexArtwork(layout) : new ShapeIndex<string>();
+  const elements = [
+    ...nodes.map(({ station, symbol }) => ({
+      description: `the symbol of ${station.name}`,
+      shapes: [symbol],
+      allowed: [
+        'a connector',
+        ...station.lineIds.map((lineId) => `line ${getLine(lineId).shortName}`),
+      ],
+    })),
+    ...labels.map(({ node, shapes }) => ({
+      description: `the label of ${node.station.name}`,
+      shapes,
+      allowed: [] as string[],
+    })),
+  ];
+  return elements.flatMap(({ description, shapes, allowed }) => {
+    const obstacles = drawn.listNear(shapes, 0).filter((obstacle) => !allowed.includes(obstacle));
+    drawn.insert(shapes, description);
+    return obstacles.map((obstacle) => `level ${level}: ${description} overlaps ${obstacle}`);
+  });
+}
