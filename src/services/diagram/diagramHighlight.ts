@@ -1,0 +1,110 @@
+/** A route or one line along the diagram's own paths, independent of the camera. */
+import type { PagePoint } from '@/models/diagram';
+import type { Place } from '@/models/place';
+import type { RideLeg, Route } from '@/models/route';
+import type { Line, Station, Track } from '@/models/transit';
+import { chainTracks } from '@/services/map/chainTracks';
+import { listTerminusIds } from '@/services/map/highlight';
+import { findPlaceStation } from '@/services/places/placeReference';
+import { getLine } from '@/services/transit/lines';
+import { findNearestStation } from '@/services/transit/nearestStation';
+import { getStation } from '@/services/transit/stations';
+import { listRideTracks, listTracks } from '@/services/transit/tracks';
+
+import { listDiagramTracks } from './diagramData';
+import { getPagePoint } from './pageGeometry';
+
+export interface DiagramPath {
+  /** Null for a walk between two stations. */
+  line: Line | null;
+  points: PagePoint[];
+}
+
+export interface DiagramStop {
+  stationId: string;
+  /** The line that calls at an intermediate stop. Null at an end or a transfer. */
+  passingLine: Line | null;
+}
+
+export interface DiagramHighlight {
+  paths: DiagramPath[];
+  /** Never empty. One per station, ends and transfers first. */
+  stops: DiagramStop[];
+  /** The last station of a route. */
+  destinationId: string | null;
+}
+
+/** Returns the station that stands for `place` on the diagram. */
+export function getDiagramAnchor(place: Place): Station {
+  return findPlaceStation(place) ?? findNearestStation(place).station;
+}
+
+/** `tracks` are consecutive and directed. */
+function tracePath(line: Line, tracks: readonly Track[]): DiagramPath {
+  const lineTracks = listDiagramTracks().filter((track) => track.lineId === line.id);
+  const points = tracks.flatMap(({ fromStationId, toStationId }) =>
+    lineTracks.flatMap((track) => {
+      if (track.fromStationId === fromStationId && track.toStationId === toStationId)
+        return track.points;
+      const isReversed = track.fromStationId === toStationId && track.toStationId === fromStationId;
+      return isReversed ? [...track.points].reverse() : [];
+    }),
+  );
+  return { line, points };
+}
+
+function listStops(
+  keyStationIds: readonly string[],
+  rides: readonly Pick<RideLeg, 'lineId' | 'stationIds'>[],
+): DiagramStop[] {
+  const linesByStationId = new Map<string, Line | null>(
+    keyStationIds.map((stationId) => [stationId, null]),
+  );
+  for (const { lineId, stationIds } of rides) {
+    for (const stationId of stationIds) {
+      if (!linesByStationId.has(stationId)) linesByStationId.set(stationId, getLine(lineId));
+    }
+  }
+  return Array.from(linesByStationId, ([stationId, passingLine]) => ({ stationId, passingLine }));
+}
+
+/** The diagram has no streets: a route made on foot joins the stations nearest to its ends. */
+export function buildRouteHighlight({ legs, originPlace, destPlace }: Route): DiagramHighlight {
+  const rides = legs.filter((leg) => leg.type === 'ride');
+  const stationLegs = legs.flatMap(({ type, fromStationId, toStationId }) =>
+    fromStationId === null || toStationId === null
+      ? []
+      : { type, stationIds: [fromStationId, toStationId] },
+  );
+  if (stationLegs.length === 0) {
+    stationLegs.push({
+      type: 'walk',
+      stationIds: [originPlace, destPlace].map((place) => getDiagramAnchor(place).id),
+    });
+  }
+  const walks = stationLegs
+    .filter(({ type, stationIds }) => type !== 'ride' && stationIds[0] !== stationIds[1])
+    .map(({ stationIds }) => ({
+      line: null,
+      points: stationIds.map((id) => getPagePoint(getStation(id))),
+    }));
+  const keyStationIds = stationLegs.flatMap(({ stationIds }) => stationIds);
+  return {
+    paths: [
+      ...walks,
+      ...rides.map((ride) => tracePath(getLine(ride.lineId), listRideTracks(ride))),
+    ],
+    stops: listStops(keyStationIds, rides),
+    destinationId: keyStationIds[keyStationIds.length - 1],
+  };
+}
+
+export function buildLineHighlight(lineId: string): DiagramHighlight {
+  const line = getLine(lineId);
+  const chains = chainTracks(listTracks().filter((track) => track.lineId === lineId));
+  return {
+    paths: chains.map((chain) => tracePath(line, chain)),
+    stops: listStops(listTerminusIds(line), [{ lineId, stationIds: line.stationSequence.flat() }]),
+    destinationId: null,
+  };
+}
