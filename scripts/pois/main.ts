@@ -33,7 +33,7 @@ void runCommand(async () => {
     basemapPath: basemap,
     addressesPath: addresses,
   });
-  const pois = compilePois(entries, records, readBoundaries(boundaries));
+  const pois = compilePois(entries, records, await readBoundaries(boundaries));
   writeOutputFiles(output, { 'pois.json': formatJsonRows(pois) });
 
   const unconfirmedIds = entries.filter((entry) => entry.unconfirmedReason).map(({ id }) => id);
