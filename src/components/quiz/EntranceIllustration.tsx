@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -15,6 +15,8 @@ import { illustrationColors } from '@/constants/quizColors';
 import { fontFamilies, radii } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
+/** A short window crops the sky. */
+const WINDOW_HEIGHT_FRACTION = 0.32;
 const MIRROR_TRANSFORM = 'translate(360 0) scale(-1 1)';
 
 function Building({ x, y }: { x: number; y: number }): ReactElement {
@@ -63,17 +65,25 @@ function Ironwork(): ReactElement {
 /** An Art Nouveau metro entrance, by day or by night. Decorative. */
 export function EntranceIllustration(): ReactElement {
   const colors = illustrationColors[useTheme().scheme];
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 230" preserveAspectRatio="xMidYMid slice">
+    <View aria-hidden style={[styles.frame, { height }]}>
+      <Svg width="100%" height="100%" viewBox="0 -70 360 300" preserveAspectRatio="xMidYMax slice">
         <Defs>
           <LinearGradient id="quizSky" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.skyTop} />
             <Stop offset="0.85" stopColor={colors.skyBottom} />
           </LinearGradient>
         </Defs>
-        <Rect width={360} height={230} fill="url(#quizSky)" />
-        <Circle cx={52} cy={44} r={17} fill={colors.sun} />
+        <Rect y={-70} width={360} height={300} fill="url(#quizSky)" />
+        <Circle cx={52} cy={30} r={17} fill={colors.sun} />
+        <Path
+          d="M232 -8h62M250 -17h28M14 52h58M96 -22h34"
+          stroke={colors.sun}
+          strokeOpacity={0.35}
+          strokeWidth={11}
+          strokeLinecap="round"
+        />
         <Path
           d="M311 34h2l1 16h2v4h-1c1 26 3 46 7 64h3v5h-2c2 10 5 19 9 27h3v6h-1c5 14 12 28 20 40h-20c-4-28-40-28-44 0h-20c8-12 15-26 20-40h-1v-6h3c4-8 7-17 9-27h-2v-5h3c4-18 6-38 7-64h-1v-4h2Zm-2 92-5 24h16l-5-24Z"
           fill={colors.tower}
@@ -115,5 +125,5 @@ export function EntranceIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 360 / 230, borderRadius: radii.panel, overflow: 'hidden' },
+  frame: { borderRadius: radii.panel, overflow: 'hidden' },
 });

@@ -11,6 +11,7 @@ import {
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useQuizStore } from '@/hooks/useStores';
+import { joinDetails } from '@/i18n/format';
 import type { Place } from '@/models/place';
 import type { QuizSession } from '@/models/quiz';
 import { getQuestion, getQuestionText } from '@/services/quiz/questions';
@@ -22,6 +23,9 @@ import { ProgressSegments } from './ProgressSegments';
 import { QuestionFact } from './QuestionFact';
 import { QuizPage } from './QuizPage';
 import { VERDICT_STYLES, type Verdict } from './verdictStyles';
+
+/** Matches body text at 200%. A larger prompt would push every choice off a small screen. */
+const MAX_PROMPT_FONT_SCALE = 1.5;
 
 interface QuestionPageProps {
   session: QuizSession;
@@ -44,6 +48,7 @@ export function QuestionPage({
   const { prompt, choices } = getQuestionText(question, useLanguage());
   const isAnswered = questionIndex < session.answers.length;
   const answer = session.answers[questionIndex];
+  const answerText = t('question.answer', { choice: choices[question.correctIndex] });
   const progress = { number: questionIndex + 1, total: session.questionIds.length };
   const continueLabel = t(session.state === 'finished' ? 'question.finish' : 'question.next');
 
@@ -54,12 +59,7 @@ export function QuestionPage({
   async function selectChoice(choiceIndex: number): Promise<void> {
     if (!(await submitAnswer(choiceIndex))) return;
     const verdict = getVerdict(choiceIndex);
-    AccessibilityInfo.announceForAccessibility(
-      t('question.announcement', {
-        verdict: t(`question.${verdict}`),
-        answer: choices[question.correctIndex],
-      }),
-    );
+    AccessibilityInfo.announceForAccessibility(joinDetails([t(`question.${verdict}`), answerText]));
     await notificationAsync(
       verdict === 'correct' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
     );
@@ -96,7 +96,7 @@ export function QuestionPage({
       scrollRef={scrollRef}
       actions={isAnswered ? [{ label: continueLabel, onPress: continueSession }] : []}
     >
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
         {prompt}
       </AppText>
       <View style={styles.choices}>
@@ -115,9 +115,12 @@ export function QuestionPage({
       </View>
       {isAnswered && (
         <Card onLayout={revealFeedback} style={styles.feedback}>
-          <AppText weight="semibold" color={VERDICT_STYLES[getVerdict(answer)].text}>
-            {t(`question.${getVerdict(answer)}`)}
-          </AppText>
+          <View style={styles.verdict}>
+            <AppText weight="semibold" color={VERDICT_STYLES[getVerdict(answer)].text}>
+              {t(`question.${getVerdict(answer)}`)}
+            </AppText>
+            {answer !== question.correctIndex && <AppText weight="medium">{answerText}</AppText>}
+          </View>
           <QuestionFact question={question} onShowOnMap={onShowOnMap} />
         </Card>
       )}
@@ -128,5 +131,6 @@ export function QuestionPage({
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.ms },
   choices: { gap: spacing.sm },
+  verdict: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.ms },
   feedback: { gap: spacing.xs },
 });

@@ -71,7 +71,7 @@ export function StartPage(): ReactElement {
           <AppText role="heading" variant="heading">
             {t('start.heading')}
           </AppText>
-          <AppText color="textSecondary">{t('start.introduction')}</AppText>
+          {!canReview && <AppText color="textSecondary">{t('start.introduction')}</AppText>}
         </View>
       )}
       <ListGroup>

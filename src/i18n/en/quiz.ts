@@ -21,7 +21,7 @@ export const quiz = {
     incorrect: 'Not quite',
     correctChoice: '{{choice}}, correct answer',
     incorrectChoice: '{{choice}}, your answer, wrong',
-    announcement: '{{verdict}} The answer is: {{answer}}.',
+    answer: 'Answer: {{choice}}',
     next: 'Next question',
     finish: 'See result',
   },

@@ -25,7 +25,7 @@ export const quiz: Translation<typeof english> = {
     incorrect: 'Eh non',
     correctChoice: '{{choice}}, bonne réponse',
     incorrectChoice: '{{choice}}, votre réponse, incorrecte',
-    announcement: '{{verdict}} La réponse est\u00A0: {{answer}}.',
+    answer: 'Réponse\u00A0: {{choice}}',
     next: 'Question suivante',
     finish: 'Voir le résultat',
   },
