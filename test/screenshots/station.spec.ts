@@ -4,7 +4,7 @@ import { openPlace } from '../e2e/mapActions';
 import { getLineByName } from '../support/network';
 import { test } from './screenshotTest';
 
-const SECTION_TOP_Y = 200;
+const SECTION_TOP_Y = 250;
 const SECTIONS = ['hours', 'exits', 'accessibility'];
 
 /** A station near each line's junctions. */

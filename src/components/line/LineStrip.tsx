@@ -32,7 +32,7 @@ export function LineStrip({
       contentContainerStyle={styles.content}
       renderItem={({ item: row }) => (
         <View>
-          <JunctionRails row={row} colorHex={line.colorHex} />
+          <JunctionRails row={row} line={line} />
           <StripStationRow
             row={row}
             line={line}

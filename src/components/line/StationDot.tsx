@@ -5,6 +5,7 @@ import { radii } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Line } from '@/models/transit';
 import type { StripRow } from '@/services/guidance/lineStrip';
+import { getLineColor } from '@/services/map/lineColors';
 import { getLaneX } from './StripRails';
 
 const SMALL_DIAMETER = 14;
@@ -18,7 +19,8 @@ interface StationDotProps {
 
 /** As on the trains' own maps: a ring for an interchange, else a dot in the line's color. */
 export function StationDot({ row, line, hasConnections }: StationDotProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const lineColor = getLineColor(line, scheme);
   const diameter = hasConnections || row.isTerminus || row.oneWay ? LARGE_DIAMETER : SMALL_DIAMETER;
   return (
     <View
@@ -27,7 +29,7 @@ export function StationDot({ row, line, hasConnections }: StationDotProps): Reac
         { width: diameter, height: diameter, left: getLaneX(row.lane), margin: -diameter / 2 },
         hasConnections
           ? { backgroundColor: colors.surface, borderColor: colors.text }
-          : { backgroundColor: line.colorHex, borderColor: line.colorHex },
+          : { backgroundColor: lineColor, borderColor: lineColor },
       ]}
     >
       {row.oneWay && (

@@ -2,7 +2,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Line } from '@/models/transit';
 import type { StripRow, StripTrack } from '@/services/guidance/lineStrip';
+import { getLineColor } from '@/services/map/lineColors';
 
 const FIRST_LANE_X = 28;
 const LANE_WIDTH = 24;
@@ -15,11 +18,12 @@ export function getLaneX(lane: number): number {
 
 interface RailsProps {
   row: StripRow;
-  colorHex: string;
+  line: Line;
 }
 
 /** Fills its parent, whose height depends on the text. */
-export function StationRails({ row, colorHex }: RailsProps): ReactElement {
+export function StationRails({ row, line }: RailsProps): ReactElement {
+  const colorHex = getLineColor(line, useTheme().scheme);
   return (
     <>
       {Array.from({ length: row.laneCount }, (_, lane) => (
@@ -44,7 +48,8 @@ function formatCurve({ topLane, bottomLane }: StripTrack): string {
 }
 
 /** Draws the forks and merges above a row. Null when every track keeps its lane. */
-export function JunctionRails({ row, colorHex }: RailsProps): ReactElement | null {
+export function JunctionRails({ row, line }: RailsProps): ReactElement | null {
+  const colorHex = getLineColor(line, useTheme().scheme);
   if (row.tracksAbove.every((track) => track.topLane === track.bottomLane)) return null;
   const curves = row.tracksAbove.map(formatCurve);
   return (

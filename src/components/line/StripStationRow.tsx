@@ -51,7 +51,7 @@ export function StripStationRow({
       style={isSelected && { backgroundColor: colors.accentTint }}
     >
       <View>
-        <StationRails row={row} colorHex={line.colorHex} />
+        <StationRails row={row} line={line} />
         <StationDot row={row} line={line} hasConnections={connections.length > 0} />
         <View style={[styles.content, { marginLeft: getLaneX(row.laneCount) }]}>
           <View style={styles.heading}>

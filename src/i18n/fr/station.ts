@@ -9,7 +9,7 @@ export const station: Translation<typeof english> = {
   sign: { exit: 'Sortie', entrance: 'Accès' },
   numberedSign: { exit: 'Sortie {{number}}', entrance: 'Accès {{number}}' },
   hours: {
-    title: 'Premiers et derniers départs',
+    title: 'Horaires',
     today: 'Aujourd’hui, de {{first}} à {{last}} environ',
     noServiceToday: 'Aucun départ aujourd’hui sur les lignes affichées',
     noService: 'Cette ligne ne s’arrête pas ici ce jour-là',
