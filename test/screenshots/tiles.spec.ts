@@ -12,7 +12,7 @@ test('extraction in progress', async ({ app, page, captureScreen }) => {
 test('extraction failure', async ({ app, page, captureScreen }) => {
   await page.route(ARCHIVE_URL, (route) => route.abort());
   await app.launchWith();
-  await page.getByText(app.getText('tiles:failed.title')).waitFor();
+  await page.getByText(app.getText('tiles:failure.failed')).waitFor();
   await captureScreen('map-extraction-failed');
 
   await app.pressButton('map:settings');

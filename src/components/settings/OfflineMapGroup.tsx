@@ -38,13 +38,9 @@ export function OfflineMapGroup(): ReactElement {
     setClearStep('idle');
   }
 
-  function handleClearPress(): void {
-    if (cacheByteCount > 0) setClearStep('confirming');
-    else void clearAndReport();
-  }
-
   const megabytes = toMegabytes(cacheByteCount);
   const isClearing = clearStep === 'clearing';
+  const canClear = cacheByteCount > 0 && !isClearing;
   return (
     <>
       <ListGroup title={t('settings.title')} footer={t('settings.footer')}>
@@ -66,10 +62,10 @@ export function OfflineMapGroup(): ReactElement {
         />
         <ListRow
           title={t('settings.clear')}
-          titleColor="dangerText"
+          titleColor={canClear ? 'dangerText' : 'textSecondary'}
           aria-busy={isClearing}
           accessory={isClearing && <ActivityIndicator size={20} />}
-          onPress={isClearing ? undefined : handleClearPress}
+          onPress={canClear ? () => setClearStep('confirming') : undefined}
         />
       </ListGroup>
       {clearStep === 'confirming' && (

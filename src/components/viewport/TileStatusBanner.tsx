@@ -5,7 +5,7 @@ import { ProgressBar } from 'react-native-paper';
 import { AppText } from '@/components/common/AppText';
 import { GlassSurface } from '@/components/common/GlassSurface';
 import { Icon } from '@/components/common/Icon';
-import { Notice } from '@/components/common/Notice';
+import { TextButton } from '@/components/common/TextButton';
 import { maxFontScales, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTileStore } from '@/hooks/useStores';
@@ -23,19 +23,23 @@ export function TileStatusBanner({ tileSet }: { tileSet: TileSet }): ReactElemen
   const resumeExtraction = useTileStore((state) => state.resumeExtraction);
 
   if (status === 'idle') return null;
-  if (status === 'extracting')
+  if (status === 'extracting') {
     return <ExtractionProgress label={t(`extracting.${tileSet}`)} percent={percent} />;
+  }
 
   const megabytes = Math.ceil(getRequiredByteCount(manifest) / BYTES_PER_MEGABYTE);
   return (
-    <GlassSurface radius={radii.card} role="alert" aria-live="polite" style={styles.failure}>
-      <Notice
-        icon="warning"
-        tone="warning"
-        title={t(`${status}.title`)}
-        message={t(`${status}.message`, { megabytes })}
-        action={{ label: i18n.t('actions.retry'), onPress: () => void resumeExtraction(name) }}
-      />
+    <GlassSurface
+      radius={radii.card}
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, styles.failure]}
+    >
+      <Icon name="warning" color="warningText" />
+      <View style={styles.body}>
+        <BannerText text={t(`failure.${status}`, { megabytes })} />
+        <TextButton label={i18n.t('actions.retry')} onPress={() => void resumeExtraction(name)} />
+      </View>
     </GlassSurface>
   );
 }
@@ -51,18 +55,16 @@ function ExtractionProgress({ label, percent }: { label: string; percent: number
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.progress}
+      style={[styles.banner, styles.progress]}
     >
       <Icon name="map-outline" color="accent" />
-      <View aria-hidden style={styles.progressBody}>
-        <AppText variant="detail" weight="medium" maxFontSizeMultiplier={maxFontScales.overlay}>
-          {label}
-        </AppText>
-        <View>
+      <View aria-hidden style={styles.body}>
+        <BannerText text={label} />
+        <View style={styles.bar}>
           <ProgressBar
-            animatedValue={percent / 100}
+            progress={percent / 100}
             color={colors.accent}
-            style={[styles.bar, { backgroundColor: colors.separator }]}
+            style={{ backgroundColor: colors.separator }}
           />
         </View>
       </View>
@@ -70,19 +72,29 @@ function ExtractionProgress({ label, percent }: { label: string; percent: number
   );
 }
 
+function BannerText({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="detail" weight="medium" maxFontSizeMultiplier={maxFontScales.overlay}>
+      {text}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  failure: { alignSelf: 'stretch' },
-  progress: {
+  banner: {
     alignSelf: 'center',
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.ms,
+    paddingHorizontal: spacing.md,
+  },
+  failure: { paddingTop: spacing.ms },
+  progress: {
+    alignItems: 'center',
     paddingTop: spacing.sm,
     paddingBottom: spacing.ms,
-    paddingHorizontal: spacing.md,
     pointerEvents: 'none',
   },
-  progressBody: { flexShrink: 1, gap: spacing.xs },
-  bar: { borderRadius: radii.pill },
+  body: { flexShrink: 1 },
+  bar: { marginTop: spacing.xs, borderRadius: radii.pill, overflow: 'hidden' },
 });

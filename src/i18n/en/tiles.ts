@@ -2,13 +2,9 @@ export const tiles = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   extracting: { street: 'Preparing the offline map', diagram: 'Preparing the metro diagram' },
-  disk_full: {
-    title: 'Not enough storage for the map',
-    message: 'Free up about {{megabytes, number}} MB on your phone. Search and routes still work.',
-  },
-  failed: {
-    title: 'The map couldn’t be prepared',
-    message: 'Parts of it may be missing. Search and routes still work.',
+  failure: {
+    disk_full: 'Storage is full. Free up {{megabytes, number}} MB to finish preparing the map.',
+    failed: 'Part of the map couldn’t be prepared. Search and routes still work.',
   },
   settings: {
     title: 'Offline map',

@@ -5,14 +5,9 @@ export const tiles: Translation<typeof englishTiles> = {
   zoomIn: 'Zoom avant',
   zoomOut: 'Zoom arrière',
   extracting: { street: 'Préparation de la carte', diagram: 'Préparation du plan du métro' },
-  disk_full: {
-    title: 'Espace insuffisant pour la carte',
-    message:
-      'Libérez environ {{megabytes, number}} Mo sur votre téléphone. La recherche et les itinéraires restent disponibles.',
-  },
-  failed: {
-    title: 'La carte n’a pas pu être préparée',
-    message: 'Elle peut être incomplète. La recherche et les itinéraires restent disponibles.',
+  failure: {
+    disk_full: 'Stockage saturé. Libérez {{megabytes, number}} Mo pour préparer la carte.',
+    failed: 'Carte incomplète. Les itinéraires restent disponibles.',
   },
   settings: {
     title: 'Carte hors ligne',

@@ -106,12 +106,13 @@ export async function openTileCache(
   storage: TileStorage,
   maxByteCount = MAX_CACHE_BYTE_COUNT,
 ): Promise<TileCache> {
-  if (!storage.hasFile(JOURNAL_PATH)) {
-    // Files that no journal lists would never be counted or evicted.
+  const journalText = await storage.readText(JOURNAL_PATH).catch(() => null);
+  if (journalText === null) {
+    // Files that no readable journal lists would never be counted or evicted.
     await storage.deleteDirectory(CACHE_DIRECTORY);
     return new TileCache(storage, createEmptyJournal(), maxByteCount);
   }
-  const journal = await runInSlices(parseJournal(await storage.readText(JOURNAL_PATH)));
+  const journal = await runInSlices(parseJournal(journalText));
   if (journal.recordCount > MAX_RECORDS_PER_ENTRY * journal.entries.size) {
     await compactJournal(storage, journal);
   }

@@ -73,7 +73,7 @@ export class TileDownloadQueue {
     this.startQueuedDownloads();
   }
 
-  /** Never rejects: a cache that cannot be opened counts as empty, and clearing repairs it. */
+  /** Never rejects: a cache that cannot be opened counts as empty. */
   async loadCacheSize(): Promise<void> {
     const cache = await this.getCache().catch(() => null);
     this.updateState({ cacheByteCount: cache?.getByteCount() ?? 0 });

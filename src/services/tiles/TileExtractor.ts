@@ -26,6 +26,9 @@ export const INITIAL_EXTRACTION_STATE: ExtractionState = {
   revision: 0,
 };
 
+/** Each published step interrupts React's deferred render of the map scene, so steps are few. */
+const PERCENT_STEP = 5;
+
 type TileIndex = Map<string, TileIndexEntry>;
 
 /** Returns the directory of one version of an archive. Its siblings are outdated versions. */
@@ -180,7 +183,7 @@ export class TileExtractor {
       }
       const wasWritten = this.writeTileIfMissing(reader, entry);
       const percent = Math.floor((100 * ++visitedCount) / index.size);
-      if (wasWritten && percent !== this.state.percent) {
+      if (wasWritten && percent % PERCENT_STEP === 0 && percent !== this.state.percent) {
         this.updateState({ status: 'extracting', percent });
       }
     }

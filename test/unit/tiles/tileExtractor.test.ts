@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
+import { getIndexByteCount } from '@/services/tiles/tileArchive';
 import { TileExtractor, type ExtractionState } from '@/services/tiles/TileExtractor';
 import type { BundledArchive } from '@/services/tiles/TileServices';
 import { FakeTileStorage } from '../../fakes/fakeTileStorage';
@@ -35,6 +37,17 @@ describe('first launch', () => {
     await launchExtractor().requestTiles([]);
     expect(countValidTiles()).toBe(TILE_COUNT);
   });
+
+  it.each(['street-light', 'street-dark', 'diagram-light', 'diagram-dark'])(
+    'extracts all of the real %s archive',
+    async (name) => {
+      archive.manifest = JSON.parse(readFileSync(`assets/tiles/${name}.json`, 'utf8'));
+      storage.archiveBytes.set(archive.assetId, readFileSync(`assets/tiles/${name}.tiles`));
+      await launchExtractor().requestTiles([]);
+      const { extractedByteCount, tileCount } = archive.manifest;
+      expect(storage.getUsedByteCount()).toBe(extractedByteCount + getIndexByteCount(tileCount));
+    },
+  );
 
   it('publishes the requested tiles before it extracts the others', async () => {
     await launchExtractor().requestTiles(['3/7/7', '3/6/7']);
