@@ -23,7 +23,7 @@ export function formatPlaceName(i18n: I18n, place: Place): string {
   return hasOwnName ? getPoiText(poi, i18n.language as Language).name : place.label;
 }
 
-function formatWalkFromStation(i18n: I18n, place: Place): string {
+export function formatWalkFromStation(i18n: I18n, place: Place): string {
   const { station, walkMinutes } = findNearestStation(place);
   if (walkMinutes === 0) return station.name;
   const duration = formatDuration(i18n, walkMinutes);

@@ -11,7 +11,7 @@ export const common: Translation<typeof english> = {
     retry: 'Réessayer',
     showOnMap: 'Voir sur la carte',
   },
-  cityCenterOnly: 'Paris intra-muros uniquement',
+  cityCenterOnly: 'Paris uniquement',
   nearestStationToMe: 'Station la plus proche',
   units: {
     minutes: '{{count}} min',
