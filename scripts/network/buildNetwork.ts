@@ -9,7 +9,7 @@ import { compileNetwork } from './compileNetwork';
 import { readBoundaries } from './findLocality';
 import { readCorrections } from './readCorrections';
 import { readNetworkFeed } from './readNetworkFeed';
-import { validateNetwork } from './validateNetwork';
+import { validateCorrections, validateNetwork } from './validateNetwork';
 
 export interface NetworkBuildOptions {
   feedPath: string;
@@ -30,10 +30,11 @@ export async function buildNetwork(options: NetworkBuildOptions): Promise<void> 
   const diagramPositions = readJsonFile(positionsPath, diagramPositionsSchema);
   const boundaries = await readBoundaries(options.boundariesDirectory);
   const feed = await readNetworkFeed(options.feedPath, options.serviceDate, corrections.lines);
+  validateCorrections(corrections, feed);
 
   console.error(`Compiling ${feed.lines.length} lines`);
   const network = compileNetwork({ feed, corrections, boundaries, diagramPositions });
-  validateNetwork(network, corrections);
+  validateNetwork(network);
 
   const contentsByFileName = {
     'stations.json': formatJsonRows(network.stations),

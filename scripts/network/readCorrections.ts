@@ -9,7 +9,7 @@ import { readJsonFile } from '../common/readJsonFile';
 const textField = z
   .string()
   .overwrite((text) => cleanName(text))
-  .min(1);
+  .regex(/^\P{C}+$/u, 'expected a text with no control character');
 
 const lineSchema = z.strictObject({
   id: textField,
@@ -35,13 +35,13 @@ export interface Corrections {
   /** In display order. */
   lines: LineDefinition[];
   stationNames: z.output<typeof stationNameSchema>[];
-  /** For the stations outside every boundary file. */
+  /** Towns that the boundary files lack, or that have merged since. */
   stationLocalities: z.output<typeof localitySchema>[];
 }
 
-/** Gives every name the same apostrophe, spacing and Unicode form. */
+/** Gives every name the same apostrophe, hyphen, spacing and Unicode form. */
 export function cleanName(name: string): string {
-  return name.normalize('NFC').replace(/’/g, "'").replace(/\s+/g, ' ').trim();
+  return name.normalize('NFC').replace(/’/g, "'").replace(/[–—]/g, '-').replace(/\s+/g, ' ').trim();
 }
 
 function readRows<Row extends { id: string }>(filePath: string, schema: z.ZodType<Row>): Row[] {

@@ -2,6 +2,7 @@ import type { Station } from '@/models/transit';
 
 import type { CompiledNetwork } from './compileNetwork';
 import type { Corrections } from './readCorrections';
+import type { NetworkFeed } from './readNetworkFeed';
 
 type StationPair = [fromStationId: string, toStationId: string];
 
@@ -32,14 +33,17 @@ function listDisconnectedStations({ stations, lines, transfers }: CompiledNetwor
   return stations.filter(({ id }) => !idsFromHub.has(id) || !idsToHub.has(id));
 }
 
-/** Throws unless every correction applies and every station reaches every other. */
-export function validateNetwork(network: CompiledNetwork, corrections: Corrections): void {
-  const { stations, lines, metadata } = network;
+/** Throws when a correction names a station that the feed does not have. */
+export function validateCorrections(corrections: Corrections, { stopsById }: NetworkFeed): void {
   for (const table of ['stationNames', 'stationLocalities'] as const) {
-    const row = corrections[table].find(({ id }) => !stations.some((station) => station.id === id));
-    if (row) throw new Error(`${table}.json: no train calls at station "${row.id}"`);
+    const row = corrections[table].find(({ id }) => stopsById.get(id)?.kind !== 'station');
+    if (row) throw new Error(`${table}.json: id "${row.id}" is not a station of stops.txt`);
   }
+}
 
+/** Throws unless every line runs and every station reaches every other, in the daytime. */
+export function validateNetwork(network: CompiledNetwork): void {
+  const { lines, metadata } = network;
   const idleLine = lines.find((line) => line.patterns.length === 0);
   if (idleLine) {
     throw new Error(`line ${idleLine.shortName} has no daytime trip on ${metadata.serviceDate}`);
