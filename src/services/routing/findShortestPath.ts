@@ -74,7 +74,7 @@ function relaxArcs(
   const vertex = vertices[vertexIndex];
 
   for (const arc of isForward ? vertex.outgoingArcs : vertex.incomingArcs) {
-    const cost = settledCost + arc.cost + (arc.kind === 'transfer' ? transferSurcharge : 0);
+    const cost = settledCost + arc.cost + arc.transferCount * transferSurcharge;
     if (cost >= search.bestCost) continue;
     const nextIndex = isForward ? arc.toIndex : arc.fromIndex;
     if (cost >= costs[nextIndex] || blockedVertices[nextIndex] === 1) continue;

@@ -13,14 +13,15 @@
 export type ArcKind = 'ride' | 'transfer' | 'access' | 'walk';
 
 export interface Arc {
-  kind: ArcKind;
   fromIndex: number;
   toIndex: number;
+  cost: number;
+  transferCount: number;
+  kind: ArcKind;
   /** Time on board or on foot. */
   travelSeconds: number;
   /** Half the headway of a ride. */
   waitSeconds: number;
-  cost: number;
 }
 
 export interface Vertex {
@@ -46,7 +47,7 @@ export interface RoutingGraph {
   verticesByStationId: Map<string, StationVertices>;
 }
 
-/** Costs are integers, in units small enough that the transfer count can break a tie. */
+/** Costs are integers, so that equal costs compare as equal. */
 const COST_PER_SECOND = 64;
 const TRANSFER_PENALTY_SECONDS = 120;
 
@@ -54,6 +55,7 @@ export function convertSecondsToCost(seconds: number): number {
   return Math.round(seconds) * COST_PER_SECOND;
 }
 
+/** The extra unit breaks ties in favor of fewer transfers. */
 const TRANSFER_COST = convertSecondsToCost(TRANSFER_PENALTY_SECONDS) + 1;
 
 export function addVertexPair(
@@ -77,9 +79,9 @@ export function addArc(
   travelSeconds = 0,
   waitSeconds = 0,
 ): void {
-  const cost =
-    convertSecondsToCost(travelSeconds + waitSeconds) + (kind === 'transfer' ? TRANSFER_COST : 0);
-  const arc = { kind, fromIndex, toIndex, travelSeconds, waitSeconds, cost };
+  const transferCount = kind === 'transfer' ? 1 : 0;
+  const cost = convertSecondsToCost(travelSeconds + waitSeconds) + transferCount * TRANSFER_COST;
+  const arc = { fromIndex, toIndex, cost, transferCount, kind, travelSeconds, waitSeconds };
   vertices[fromIndex].outgoingArcs.push(arc);
   vertices[toIndex].incomingArcs.push(arc);
 }
