@@ -79,8 +79,7 @@ export function EntranceIllustration(): ReactElement {
         <Circle cx={52} cy={30} r={17} fill={colors.sun} />
         <Path
           d="M232 -8h62M250 -17h28M14 52h58M96 -22h34"
-          stroke={colors.sun}
-          strokeOpacity={0.35}
+          stroke={colors.cloud}
           strokeWidth={11}
           strokeLinecap="round"
         />
