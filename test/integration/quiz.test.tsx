@@ -147,6 +147,7 @@ describe('result', () => {
     });
 
     await openQuizPage('Last round: 3 out of 10');
+    expect(screen.queryByText('Street+Metro')).toBeNull();
     await pressButton('Back to Map');
 
     expect(screen.getByText('Street+Metro')).toBeOnTheScreen();
