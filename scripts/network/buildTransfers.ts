@@ -5,7 +5,7 @@ import { computeMean, roundToDecimals } from '../common/numbers';
 import { listCalledStopIds, type NetworkFeed } from './readNetworkFeed';
 
 /** The walk between two platforms of a station for which the feed publishes none. */
-export const DEFAULT_TRANSFER_MINUTES = 4;
+const DEFAULT_TRANSFER_MINUTES = 4;
 
 function formatTransferKey({ stationId, toStationId, fromLineId, toLineId }: Transfer): string {
   return [stationId, toStationId, fromLineId, toLineId].join();

@@ -49,7 +49,7 @@ function readBoundaryFile(filePath: string, localitySchema: z.ZodType<Locality>)
   return features.map(({ properties, geometry }) => ({ locality: properties, geometry }));
 }
 
-/** Reads arrondissements.geojson, then every communes-*.geojson, named by communes-population.csv. */
+/** Reads arrondissements.geojson, then communes-*.geojson, named by communes-population.csv. */
 export async function readBoundaries(boundariesDirectory: string): Promise<Boundary[]> {
   const townSchema = await createTownSchema(
     path.join(boundariesDirectory, 'communes-population.csv'),

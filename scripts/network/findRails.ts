@@ -82,7 +82,7 @@ function listRailPaths(rails: Rail[], path: RailPath, toStationId: string): Rail
   });
 }
 
-/** Returns the shortest path along one line's rails. A line has few cycles, so it tries them all. */
+/** Returns the shortest path along one line's rails. A line has few paths, so all are tried. */
 export function findRailPath(
   rails: Rail[],
   fromStationId: string,

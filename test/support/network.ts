@@ -2,7 +2,7 @@ import type { Line, Station } from '@/models/transit';
 import { listLines } from '@/services/transit/lines';
 import { listStations } from '@/services/transit/stations';
 
-/** Returns the one station with this name or, failing that, alias. `locality` separates homonyms. */
+/** Returns the one station with this name, or else this alias. `locality` separates homonyms. */
 export function getStationByName(name: string, locality?: string): Station {
   const stations = listStations().filter((station) => !locality || station.locality === locality);
   const namedStations = stations.filter((station) => station.name === name);

@@ -1,4 +1,4 @@
-/** The routing graph in an independent library, as the oracle of tests and the benchmark's baseline. */
+/** The routing graph in an independent library: the tests' oracle and the benchmark's baseline. */
 import createGraph, { type Graph } from 'ngraph.graph';
 import { nba } from 'ngraph.path';
 

@@ -88,7 +88,7 @@ function listTrackKeys(
   return [exitKey, `from ${passedIds[passedIds.length - 1] ?? previousId}`];
 }
 
-/** True when a train that shares a track with the ride's at the boarding station misses its exit. */
+/** True when a train on the ride's track at the boarding station does not call at its exit. */
 function hasNonStoppingTrains(line: Line, fromStationId: string, rides: PatternRide[]): boolean {
   const rideTrackKeys = rides.flatMap(({ pattern, boardingIndex }) =>
     listTrackKeys(line.id, pattern, boardingIndex),

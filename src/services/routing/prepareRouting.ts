@@ -15,7 +15,7 @@ function* buildLookupTables(): SlicedTask<void> {
   getInaccessibleVertices();
 }
 
-/** Does the one-time work of routing in slices under a frame each. Otherwise the first plan does. */
+/** Does routing's one-time work in slices under a frame each. Otherwise the first plan does it. */
 export async function prepareRouting(): Promise<void> {
   await prepareRoutingGraph();
   await yieldToEventLoop();

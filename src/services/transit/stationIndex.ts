@@ -1,4 +1,4 @@
-/** A spatial index of stations. The k-d tree selects candidates, and haversine distance ranks them. */
+/** A spatial index of stations. A k-d tree selects candidates; haversine distance ranks them. */
 import KDBush from 'kdbush';
 
 import type { Coordinate } from '@/models/geo';
