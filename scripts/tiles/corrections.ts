@@ -10,7 +10,13 @@ const coordinateSchema = z.strictObject({
   lat: z.number().min(-85).max(85),
   lon: z.number().min(-180).max(180),
 });
-const nameSchema = z.string().min(1).normalize();
+/** Spelled as in the source, with plain spaces and straight apostrophes. */
+const nameSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((name) => name.replaceAll('’', "'"))
+  .trim()
+  .min(1);
 
 const areaSchema = z
   .strictObject({ name: nameSchema, northWest: coordinateSchema, southEast: coordinateSchema })
@@ -24,9 +30,11 @@ export const correctionsSchema = z.strictObject({
   coveredWaters: z.array(areaSchema),
   /** Main streets that the source classes as service roads, because they are closed to cars. */
   mainStreets: z.array(areaSchema),
-  /** The airports to name, by their name in the source. */
+  /** The most visited areas: antialiased, and rendered at every zoom even where the source stops. */
+  focusAreas: z.array(areaSchema),
+  /** The airports to name, by their name in the source. The app names CDG and Orly itself. */
   airportLabels: z.record(nameSchema, nameSchema),
-  /** The districts of Paris to name. The source has too many, most named after a station. */
+  /** The districts of Paris to name. Most others share a station's or a sight's name. */
   districtNames: z.array(nameSchema),
   unlabeledWayPrefixes: z.array(nameSchema),
 });
@@ -58,7 +66,9 @@ export function applyCorrections(source: VectorSource, corrections: Corrections)
         return [...features, ...promotedWays];
       case 'transportation_name':
         return features
-          .filter(({ name }) => !unlabeledWayPrefixes.some((prefix) => name.startsWith(prefix)))
+          .filter(
+            ({ name }) => !unlabeledWayPrefixes.some((prefix) => name.startsWith(`${prefix} `)),
+          )
           .map((way) => (isMainStreet(way) ? promoteWay(way) : way));
       default:
         return features;

@@ -1,9 +1,18 @@
 /** Decides which tiles the archive holds, and in which order. */
+import type { Coordinate } from '@/models/geo';
 import { PARIS_CENTER } from '@/services/geo/distance';
 import { projectCoordinate } from '@/services/geo/mercator';
 import { formatTileKey, type TileAddress } from '@/services/tiles/tileArchive';
 
-import { computeDistance, padBox, type Box } from './geometry';
+import { computeDistance, createCenteredBox, padBox, type Box } from './geometry';
+import type { VectorSource } from './VectorSource';
+
+/** The surroundings of `focusAreas` and `sights` get every zoom, even where the source stops. */
+export interface CoverageInputs {
+  source: VectorSource;
+  focusAreas: readonly Box[];
+  sights: readonly Coordinate[];
+}
 
 /** The highest zoom at which the source covers the whole region. */
 export const MAX_REGION_ZOOM = 12;
@@ -35,10 +44,10 @@ function listTilesInBox(box: Box, z: number): TileAddress[] {
   return tiles;
 }
 
-/** Adds the siblings of each tile, so that no parent shows through beside its own children. */
-function addSiblingTiles(tiles: readonly TileAddress[]): TileAddress[] {
-  const siblings = tiles.flatMap((tile) => listTilesInBox(getTileBox(getParentTile(tile)), tile.z));
-  return [...new Map(siblings.map((tile) => [formatTileKey(tile), tile])).values()];
+export function isTileInAreas(address: TileAddress, areas: readonly Box[]): boolean {
+  return areas
+    .flatMap((area) => listTilesInBox(area, address.z))
+    .some(({ x, y }) => x === address.x && y === address.y);
 }
 
 function computeDistanceToCenter({ z, x, y }: TileAddress): number {
@@ -49,14 +58,18 @@ function computeDistanceToCenter({ z, x, y }: TileAddress): number {
 /** Lists the tiles to render at `zoom`, central Paris first. */
 export function listOutputTiles(
   zoom: number,
-  regionBox: Box,
-  sourceTiles: readonly TileAddress[],
+  { source, focusAreas, sights }: CoverageInputs,
 ): TileAddress[] {
+  const tileSize = 2 ** -zoom;
+  const addedAreas = [
+    ...focusAreas.map((area) => padBox(area, tileSize)),
+    ...sights.map((sight) => createCenteredBox(projectCoordinate(sight), tileSize)),
+  ];
   const tiles =
     zoom <= MAX_REGION_ZOOM
-      ? listTilesInBox(padBox(regionBox, BORDER_TILE_COUNT / 2 ** zoom), zoom)
-      : addSiblingTiles(sourceTiles);
-  return tiles.sort(
+      ? listTilesInBox(padBox(source.bounds, BORDER_TILE_COUNT * tileSize), zoom)
+      : [...source.listTiles(zoom), ...addedAreas.flatMap((area) => listTilesInBox(area, zoom))];
+  return [...new Map(tiles.map((tile) => [formatTileKey(tile), tile])).values()].sort(
     (first, second) => computeDistanceToCenter(first) - computeDistanceToCenter(second),
   );
 }

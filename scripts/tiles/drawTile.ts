@@ -5,9 +5,10 @@ import { getWorldSize, TILE_SIZE_POINTS } from '@/services/geo/mercator';
 import { TILE_SIZE_PIXELS, type TileAddress } from '@/services/tiles/tileArchive';
 import { groupItems } from '@/utils/groupItems';
 
+import { roundToDecimals } from '../common/numbers';
 import { getTileBox } from './coverage';
 import type { Footprint } from './footprints';
-import type { Point } from './geometry';
+import { computeArea, type Point } from './geometry';
 import type { PlacedGlyph } from './labels/LabelLayout';
 import { GROUND_STYLES, WAY_STYLES, type LayerStyle } from './layerStyles';
 import type { TileColors } from './tileColors';
@@ -17,14 +18,26 @@ export interface TileContent {
   source: VectorSource;
   footprintIndex: RBush<Footprint>;
   glyphs: readonly PlacedGlyph[];
+  /** When false, shapes are aliased and text has four levels, which saves a third of the size. */
+  isAntialiased: boolean;
 }
 
 const MIN_FOOTPRINT_ZOOM = 13;
-const HALO_WIDTH = 1.1;
+const HALO_WIDTH = 1.2;
+/** In square points. A smaller polygon is a speck. */
+const MIN_POLYGON_AREA = 14;
+
+const FOUR_LEVEL_FILTER = `
+  <filter id="fourLevels" filterUnits="userSpaceOnUse" color-interpolation-filters="sRGB">
+    <feComponentTransfer>
+      <feFuncA type="discrete" tableValues="0 0.33 0.33 0.67 0.67 1"/>
+    </feComponentTransfer>
+  </filter>`;
 
 function formatPoint({ x, y }: Point, address: TileAddress, scale: number): string {
-  const round = (value: number): number => Math.round(value * 100) / 100;
-  return `${round(x * scale - address.x * TILE_SIZE_POINTS)} ${round(y * scale - address.y * TILE_SIZE_POINTS)}`;
+  const left = x * scale - address.x * TILE_SIZE_POINTS;
+  const top = y * scale - address.y * TILE_SIZE_POINTS;
+  return `${roundToDecimals(left, 2)} ${roundToDecimals(top, 2)}`;
 }
 
 function formatPathData(shapes: readonly { parts: Point[][] }[], address: TileAddress): string {
@@ -45,9 +58,13 @@ function drawLayers(
   const featuresByLayer = new Map(
     layerNames.map((name) => [name, source.readFeatures(address, name)]),
   );
-  return styles.flatMap(({ layerName, filter, color, widths }) => {
-    if (widths && !widths[address.z]) return [];
-    const pathData = formatPathData(featuresByLayer.get(layerName)!.filter(filter), address);
+  const minArea = MIN_POLYGON_AREA / getWorldSize(address.z) ** 2;
+  return styles.flatMap(({ layerName, filter, color, widths, maxZoom = Infinity }) => {
+    if (address.z > maxZoom || (widths && !widths[address.z])) return [];
+    const features = featuresByLayer
+      .get(layerName)!
+      .filter((feature) => filter(feature) && (widths || computeArea(feature.parts) >= minArea));
+    const pathData = formatPathData(features, address);
     const paint = widths
       ? `fill="none" stroke="${colors[color]}" stroke-width="${widths[address.z]}"`
       : `fill="${colors[color]}"`;
@@ -70,7 +87,7 @@ function drawFootprints(
 
 /** Every halo comes before every glyph, so that no halo erases part of a neighboring glyph. */
 function drawGlyphs(
-  glyphs: readonly PlacedGlyph[],
+  { glyphs, isAntialiased }: TileContent,
   address: TileAddress,
   colors: TileColors,
 ): string[] {
@@ -86,18 +103,27 @@ function drawGlyphs(
     halos.push(`<path fill="none" ${haloPaint} ${shape}/>`);
     fills.push(`<path fill="${colors[style.color]}" ${shape}/>`);
   }
-  return [...halos, ...fills];
+  const filter = isAntialiased ? 'none' : 'url(#fourLevels)';
+  return [
+    FOUR_LEVEL_FILTER,
+    ...halos,
+    `<g shape-rendering="auto" filter="${filter}">`,
+    ...fills,
+    '</g>',
+  ];
 }
 
 export function drawTile(address: TileAddress, content: TileContent, colors: TileColors): string {
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PIXELS}" height="${TILE_SIZE_PIXELS}"`,
-    ` viewBox="0 0 ${TILE_SIZE_POINTS} ${TILE_SIZE_POINTS}" stroke-linecap="round" stroke-linejoin="round">`,
+    ` viewBox="0 0 ${TILE_SIZE_POINTS} ${TILE_SIZE_POINTS}"`,
+    ` shape-rendering="${content.isAntialiased ? 'auto' : 'crispEdges'}"`,
+    ' stroke-linecap="round" stroke-linejoin="round">',
     `<rect width="100%" height="100%" fill="${colors.land}"/>`,
     ...drawLayers(GROUND_STYLES, content.source, address, colors),
     ...drawFootprints(content.footprintIndex, address, colors),
     ...drawLayers(WAY_STYLES, content.source, address, colors),
-    ...drawGlyphs(content.glyphs, address, colors),
+    ...drawGlyphs(content, address, colors),
     '</svg>',
   ].join('');
 }

@@ -1,5 +1,6 @@
 /** Planar geometry. Works in any unit: WorldPoint units, or screen points at one zoom. */
 import type { WorldBounds as Box, WorldPoint as Point } from '@/services/geo/mercator';
+import { findFirstIndex } from '@/utils/findFirstIndex';
 
 export type { Box, Point };
 
@@ -87,8 +88,7 @@ export function measureLine(points: readonly Point[]): MeasuredLine {
   return {
     length: distances[points.length - 1],
     getPointAt(distance) {
-      let end = 1;
-      while (end < points.length - 1 && distances[end] < distance) end += 1;
+      const end = findFirstIndex(1, points.length - 1, (index) => distances[index] >= distance);
       const fraction = (distance - distances[end - 1]) / (distances[end] - distances[end - 1]);
       return interpolatePoint(points[end - 1], points[end], fraction);
     },

@@ -9,9 +9,12 @@ export interface LayerStyle {
   layerName: string;
   filter: (feature: Feature) => boolean;
   color: TileColorName;
-  /** In points. A style without widths fills polygons at every zoom. */
+  /** In points. A style without widths fills polygons. */
   widths?: ValuesByZoom;
+  maxZoom?: number;
 }
+
+type LineStyle = LayerStyle & { widths: ValuesByZoom };
 
 function selectAreas(...classNames: string[]): LayerStyle['filter'] {
   return (feature) => feature.isPolygon && classNames.includes(feature.className);
@@ -27,16 +30,16 @@ function createWayStyle(
   color: TileColorName,
   widths: ValuesByZoom,
   isAuxiliary = false,
-): Required<LayerStyle> {
+): LineStyle {
   const isSelected = selectLines(...classNames);
   const filter = (feature: Feature): boolean =>
     isSelected(feature) && feature.isAuxiliary === isAuxiliary;
   return { layerName: 'transportation', filter, color, widths };
 }
 
-const CASING_WIDTHS = { 12: 0.5, 13: 0.5, 14: 0.5 };
+const CASING_WIDTHS = { 13: 0.5, 14: 0.5 };
 
-function createCasingStyle(road: Required<LayerStyle>): LayerStyle {
+function createCasingStyle(road: LineStyle): LayerStyle {
   const widths = Object.entries(CASING_WIDTHS).map(([zoom, casingWidth]) => [
     zoom,
     road.widths[Number(zoom)]! + 2 * casingWidth,
@@ -47,8 +50,9 @@ function createCasingStyle(road: Required<LayerStyle>): LayerStyle {
 const PARK_SUBCLASSES = ['park', 'garden', 'village_green', 'recreation_ground', 'golf_course'];
 
 export const GROUND_STYLES: LayerStyle[] = [
-  { layerName: 'landuse', filter: selectAreas('railway'), color: 'building' },
-  { layerName: 'aeroway', filter: selectAreas('aerodrome'), color: 'building' },
+  { layerName: 'landuse', filter: selectAreas('residential'), color: 'builtUp', maxZoom: 10 },
+  { layerName: 'landuse', filter: selectAreas('railway'), color: 'builtUp' },
+  { layerName: 'aeroway', filter: selectAreas('aerodrome'), color: 'builtUp' },
   { layerName: 'landcover', filter: selectAreas('wood'), color: 'wood' },
   { layerName: 'landuse', filter: selectAreas('cemetery'), color: 'wood' },
   {
@@ -59,7 +63,6 @@ export const GROUND_STYLES: LayerStyle[] = [
   // In the land's color, paths show in parks and woods, while sidewalks stay invisible.
   createWayStyle(['path', 'track'], 'land', { 14: 0.6 }),
   {
-    // Below zoom 11 the source has few river polygons, so these lines alone carry the Seine.
     layerName: 'waterway',
     filter: selectLines('river', 'canal'),
     color: 'water',
@@ -67,22 +70,15 @@ export const GROUND_STYLES: LayerStyle[] = [
   },
   {
     layerName: 'waterway',
-    filter: (feature) => /^(La Seine|La Marne|L'Oise|L'Yonne)( -|$)/.test(feature.name),
-    color: 'water',
-    widths: { 8: 1.6, 9: 2, 10: 2.4, 11: 2.6 },
-  },
-  {
-    layerName: 'waterway',
     filter: selectLines('stream'),
     color: 'water',
-    widths: { 13: 0.6, 14: 0.9 },
+    widths: { 14: 0.9 },
   },
   { layerName: 'water', filter: selectAreas('lake', 'river'), color: 'water' },
-  { layerName: 'aeroway', filter: selectAreas('apron'), color: 'land' },
   {
     layerName: 'aeroway',
     filter: selectLines('taxiway'),
-    color: 'motorway',
+    color: 'building',
     widths: { 11: 0.4, 12: 0.7, 13: 1.4, 14: 2.8 },
   },
   {
@@ -106,24 +102,33 @@ const MAIN_ROAD_STYLES = [
   }),
 ];
 
+const MOTORWAY_CLASSES = ['motorway', 'trunk'];
+const MOTORWAY_WIDTHS = { 8: 0.8, 9: 1.1, 10: 1.4, 11: 1.8, 12: 2.3, 13: 3, 14: 4.2 };
+
 export const WAY_STYLES: LayerStyle[] = [
+  {
+    // A faint trace keeps the ring road whole through its covered sections.
+    layerName: 'transportation',
+    filter: (way) => way.isTunnel && !way.isAuxiliary && MOTORWAY_CLASSES.includes(way.className),
+    color: 'building',
+    widths: MOTORWAY_WIDTHS,
+  },
   createWayStyle(['rail'], 'rail', { 14: 0.4 }, true),
   createWayStyle(['rail'], 'rail', { 11: 0.4, 12: 0.5, 13: 0.5, 14: 0.6 }),
   createWayStyle(['service'], 'road', { 14: 1 }),
   createWayStyle(['pedestrian'], 'road', { 13: 0.8, 14: 1.6 }),
   createWayStyle(['minor'], 'road', { 12: 0.6, 13: 1.3, 14: 2.6 }),
-  createWayStyle(['tertiary'], 'road', { 11: 0.6, 12: 1.2, 13: 2.2, 14: 4 }),
+  createWayStyle(['tertiary'], 'road', { 12: 1.2, 13: 2.2, 14: 4 }),
   createWayStyle(['primary', 'secondary', 'tertiary'], 'road', { 13: 1.3, 14: 2.6 }, true),
-  createWayStyle(['motorway', 'trunk'], 'motorway', { 12: 0.7, 13: 1.2, 14: 2 }, true),
+  createWayStyle(MOTORWAY_CLASSES, 'motorway', { 12: 0.7, 13: 1.2, 14: 2 }, true),
   ...MAIN_ROAD_STYLES.map(createCasingStyle),
   ...MAIN_ROAD_STYLES,
-  createWayStyle(['motorway', 'trunk'], 'motorway', {
-    8: 0.8,
-    9: 1.1,
-    10: 1.4,
-    11: 1.8,
-    12: 2.3,
-    13: 3,
-    14: 4.2,
-  }),
+  createWayStyle(MOTORWAY_CLASSES, 'motorway', MOTORWAY_WIDTHS),
+  {
+    // Up to zoom 10 the source has few river polygons, and the quays would hide them.
+    layerName: 'waterway',
+    filter: (feature) => /^(La Seine|La Marne|L'Oise|L'Yonne)( -|$)/.test(feature.name),
+    color: 'water',
+    widths: { 8: 1.5, 9: 1.9, 10: 2.3 },
+  },
 ];

@@ -39,10 +39,9 @@ runCommand(async () => {
   if (!values.mbtiles || !values.populations) throw new Error(USAGE);
 
   const inputs = await readMapInputs(values.mbtiles, values.populations, values.corrections);
-  const { source } = inputs;
   const renderedZooms: RenderedZoom[] = [];
   for (let zoom = MIN_ZOOM; zoom <= MAX_OFFLINE_ZOOM; zoom += 1) {
-    const addresses = listOutputTiles(zoom, source.bounds, source.listTiles(zoom));
+    const addresses = listOutputTiles(zoom, inputs);
     console.log(`zoom ${zoom}: rendering ${addresses.length} tiles`);
     renderedZooms.push(await renderZoom(inputs, zoom, addresses));
   }
@@ -50,7 +49,7 @@ runCommand(async () => {
   for (const scheme of ['light', 'dark'] as const) {
     const { tileCount, extractedByteCount } = writeTileArchive(values.output, `street-${scheme}`, {
       tiles: renderedZooms.flatMap(({ tiles }) => tiles[scheme]),
-      bounds: getCameraBounds(source.bounds),
+      bounds: getCameraBounds(inputs.source.bounds),
     });
     console.log(
       `street-${scheme}: ${tileCount} tiles, ${(extractedByteCount / 1e6).toFixed(1)} MB`,

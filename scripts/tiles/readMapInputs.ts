@@ -8,11 +8,15 @@ import { listTracks } from '@/services/transit/tracks';
 import { readCsvFile } from '../common/readCsvFile';
 import { readJsonFile } from '../common/readJsonFile';
 import { applyCorrections, correctionsSchema } from './corrections';
+import type { CoverageInputs } from './coverage';
 import { indexFootprints } from './footprints';
 import { collectNamedLines } from './labels/namedLines';
 import { collectParks, collectPlaces, type Populations } from './labels/namedPoints';
 import { readMbtiles } from './readMbtiles';
 import type { MapInputs } from './renderZoom';
+
+/** The app marks these points of interest at most zooms. */
+const MAX_AVOIDED_POI_RANK = 60;
 
 const populationRowSchema = z.object({
   name: z.string().min(1),
@@ -30,16 +34,24 @@ export async function readMapInputs(
   mbtilesPath: string,
   populationsPath: string,
   correctionsPath: string,
-): Promise<MapInputs> {
+): Promise<MapInputs & CoverageInputs> {
   const corrections = readJsonFile(correctionsPath, correctionsSchema);
   const populations = await readPopulations(populationsPath);
   const source = applyCorrections(readMbtiles(mbtilesPath), corrections);
-  const parkPois = listPois().filter((poi) => poi.category === 'park');
+  const topPois = listPois().filter((poi) => poi.rank <= MAX_AVOIDED_POI_RANK);
   return {
     source,
+    focusAreas: corrections.focusAreas.map(({ box }) => box),
+    sights: listPois(),
     footprintIndex: indexFootprints(source),
-    points: [...collectPlaces(source, populations, corrections), ...collectParks(source, parkPois)],
+    points: [
+      ...collectPlaces(source, populations, corrections),
+      ...collectParks(source, listPois()),
+    ],
     lines: collectNamedLines(source),
-    overlay: { markers: listStations(), tracks: listTracks().map((track) => track.coordinates) },
+    overlay: {
+      markers: [...listStations(), ...topPois],
+      tracks: listTracks().map((track) => track.coordinates),
+    },
   };
 }

@@ -59,7 +59,8 @@ function toFeature(feature: VectorTileFeature, tile: TileAddress): Feature {
 export function readMbtiles(filePath: string): VectorSource {
   const tiles = readSourceTiles(filePath);
   const tilesByKey = new Map(tiles.map((tile) => [formatTileKey(tile), tile]));
-  const listTiles = (zoom: number): TileAddress[] => tiles.filter((tile) => tile.z === zoom);
+  const listTiles = (zoom: number): TileAddress[] =>
+    tiles.filter((tile) => tile.z === zoom).map(({ z, x, y }) => ({ z, x, y }));
 
   function readFeatures(address: TileAddress, layerName: string): Feature[] {
     const tile = tilesByKey.get(formatTileKey(address));

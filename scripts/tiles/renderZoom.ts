@@ -4,19 +4,25 @@ import type { ColorScheme } from '@/models/settings';
 import type { TileAddress } from '@/services/tiles/tileArchive';
 
 import type { RenderedTile } from '../common/writeTileArchive';
+import { isTileInAreas } from './coverage';
 import { createTileEncoder } from './createTileEncoder';
 import { drawTile, type TileContent } from './drawTile';
 import type { Box } from './geometry';
 import { layOutLabels, type LabelInputs } from './labels/layOutLabels';
 import { tileColors, type TileColors } from './tileColors';
 
-export type MapInputs = LabelInputs & Omit<TileContent, 'glyphs'>;
+export interface MapInputs extends LabelInputs, Pick<TileContent, 'source' | 'footprintIndex'> {
+  focusAreas: readonly Box[];
+}
 
 export interface RenderedZoom {
   zoom: number;
   tiles: Record<ColorScheme, RenderedTile[]>;
   placeBoxes: Box[];
 }
+
+/** Up to this zoom, tiles are few enough to be antialiased everywhere. */
+const MAX_OVERVIEW_ZOOM = 10;
 
 /** Renders `addresses`, all of one `zoom`, in both themes and with the same labels. */
 export async function renderZoom(
@@ -33,7 +39,11 @@ export async function renderZoom(
     const pendingEntries = addresses.entries();
     const runWorker = async (): Promise<void> => {
       for (const [index, address] of pendingEntries) {
-        const content = { ...inputs, glyphs: layout.listTileGlyphs(address) };
+        const content = {
+          ...inputs,
+          glyphs: layout.listTileGlyphs(address),
+          isAntialiased: zoom <= MAX_OVERVIEW_ZOOM || isTileInAreas(address, inputs.focusAreas),
+        };
         tiles[index] = { ...address, image: await encodeTile(drawTile(address, content, colors)) };
       }
     };

@@ -3,7 +3,8 @@ import RBush from 'rbush';
 import { TILE_SIZE_POINTS } from '@/services/geo/mercator';
 import type { TileAddress } from '@/services/tiles/tileArchive';
 
-import { createCenteredBox, padBox, type Box, type Point } from '../geometry';
+import { computeDistance, createCenteredBox, padBox, type Box, type Point } from '../geometry';
+import type { OverlayIndex } from './overlayIndex';
 import type { GlyphOutline, TextStyle } from './typesetText';
 
 export interface GlyphPosition extends Point {
@@ -14,8 +15,6 @@ export interface GlyphPosition extends Point {
 
 export interface PlacedGlyph extends GlyphPosition, Box {
   style: TextStyle;
-  /** The name of the feature, which the label may abbreviate. */
-  name: string;
 }
 
 /** One way to draw a label. The lowest cost wins. */
@@ -23,25 +22,38 @@ export interface LabelCandidate {
   cost: number;
   center: Point;
   /** Returns null when the text does not fit the feature's shape. */
-  positionGlyphs(): GlyphPosition[] | null;
+  positionGlyphs: () => GlyphPosition[] | null;
 }
 
 export interface LabelRequest {
+  /** The name of the feature, which a candidate may abbreviate. */
   name: string;
   style: TextStyle;
   candidates: LabelCandidate[];
   /** The clearance from the labels already placed. */
   padding: number;
   /** The minimum distance from another label of the same name. */
-  repeatDistance: number;
+  repeatDistance?: number;
   /** The fraction of the glyphs that the app's lines and markers may cover. */
   maxCoveredFraction: number;
 }
 
 /** The cost of a label that the overlay covers entirely. */
 const COVERED_LABEL_COST = 10;
+/** The cost of a label that lies entirely where a marker's name may be drawn. */
+const CONTESTED_LABEL_COST = 3;
 /** The side of a glyph's collision box, in em. */
 const GLYPH_BOX_SIZE = 0.86;
+/** Puts about two labels of a long street on a phone's screen. */
+const DEFAULT_REPEAT_DISTANCE = 240;
+
+function getGlyphBox(point: Point, { fontSize }: TextStyle): Box {
+  return createCenteredBox(point, fontSize * GLYPH_BOX_SIZE);
+}
+
+function computeTileId(x: number, y: number): number {
+  return x * 2 ** 16 + y;
+}
 
 /**
  * The labels of one whole zoom level, in points. Tiles only draw their part of it, so a label that
@@ -49,35 +61,52 @@ const GLYPH_BOX_SIZE = 0.86;
  */
 export class LabelLayout {
   private readonly glyphIndex = new RBush<PlacedGlyph>();
-  private readonly tileKeys: Set<string>;
+  private readonly centersByName = new Map<string, Point[]>();
+  private readonly tileIds: Set<number>;
 
   constructor(
     tiles: readonly TileAddress[],
-    private readonly overlayIndex: RBush<Box>,
+    private readonly overlayIndex: OverlayIndex,
   ) {
-    this.tileKeys = new Set(tiles.map(({ x, y }) => `${x}/${y}`));
+    this.tileIds = new Set(tiles.map(({ x, y }) => computeTileId(x, y)));
   }
 
-  /** Places the best candidate that collides with nothing. Returns its glyphs, or none. */
-  placeLabel(request: LabelRequest): PlacedGlyph[] {
-    let best = { cost: Infinity, glyphs: [] as PlacedGlyph[] };
-    for (const candidate of request.candidates.toSorted((a, b) => a.cost - b.cost)) {
-      if (candidate.cost >= best.cost) break;
-      const glyphs = this.fitCandidate(candidate, request);
-      if (!glyphs) continue;
-      const coveredGlyphs = glyphs.filter((glyph) => this.isCovered(glyph, request.style));
-      const coveredFraction = coveredGlyphs.length / glyphs.length;
-      const cost = candidate.cost + coveredFraction * COVERED_LABEL_COST;
-      if (coveredFraction <= request.maxCoveredFraction && cost < best.cost)
-        best = { cost, glyphs };
+  /** Places the best candidate, then each next best that still fits. Returns all their glyphs. */
+  placeLabels(request: LabelRequest): PlacedGlyph[] {
+    const { name, style, candidates, maxCoveredFraction } = request;
+    const repeatDistance = request.repeatDistance ?? DEFAULT_REPEAT_DISTANCE;
+    const options = candidates.flatMap(({ center, cost, positionGlyphs }) => {
+      const positions = this.isBlocked(center, request) ? null : positionGlyphs();
+      if (!positions || positions.some((position) => this.isBlocked(position, request))) return [];
+      const coveredCount = positions.filter((position) => this.isCovered(position, style)).length;
+      const coveredFraction = coveredCount / positions.length;
+      if (coveredFraction > maxCoveredFraction) return [];
+      const contestedCount = positions.filter((position) =>
+        this.overlayIndex.nameAreas.collides(getGlyphBox(position, style)),
+      ).length;
+      const overlayCost = coveredCount * COVERED_LABEL_COST + contestedCount * CONTESTED_LABEL_COST;
+      return [{ center, positions, cost: cost + overlayCost / positions.length }];
+    });
+
+    const centers = this.centersByName.get(name) ?? [];
+    this.centersByName.set(name, centers);
+    const placedGlyphs: PlacedGlyph[] = [];
+    for (const { center, positions } of options.sort((first, second) => first.cost - second.cost)) {
+      if (centers.some((other) => computeDistance(other, center) < repeatDistance)) continue;
+      if (positions.some((position) => this.isBlocked(position, request))) continue;
+      centers.push(center);
+      for (const position of positions) {
+        const glyph = { ...position, ...getGlyphBox(position, style), style };
+        this.glyphIndex.insert(glyph);
+        placedGlyphs.push(glyph);
+      }
     }
-    for (const glyph of best.glyphs) this.glyphIndex.insert(glyph);
-    return best.glyphs;
+    return placedGlyphs;
   }
 
   /** Tells whether the overlay would hide a glyph at `point`. */
   isCovered(point: Point, { fontSize }: TextStyle): boolean {
-    return this.overlayIndex.collides(createCenteredBox(point, fontSize / 3));
+    return this.overlayIndex.coveredAreas.collides(createCenteredBox(point, fontSize / 3));
   }
 
   listTileGlyphs({ x, y }: TileAddress): PlacedGlyph[] {
@@ -86,26 +115,17 @@ export class LabelLayout {
     return this.glyphIndex.search(createCenteredBox(center, 1.1 * TILE_SIZE_POINTS));
   }
 
-  private fitCandidate(candidate: LabelCandidate, request: LabelRequest): PlacedGlyph[] | null {
-    const { name, style, padding, repeatDistance } = request;
-    const toBox = (point: Point): Box => createCenteredBox(point, style.fontSize * GLYPH_BOX_SIZE);
-    const isBlocked = (point: Point): boolean =>
-      this.glyphIndex.collides(padBox(toBox(point), padding)) ||
-      !this.isRendered(createCenteredBox(point, 2 * style.fontSize));
-
-    const positions = candidate.positionGlyphs();
-    if (!positions || positions.some(isBlocked)) return null;
-    const neighbors = this.glyphIndex.search(
-      createCenteredBox(candidate.center, 2 * repeatDistance),
+  private isBlocked(point: Point, { style, padding }: LabelRequest): boolean {
+    return (
+      this.glyphIndex.collides(padBox(getGlyphBox(point, style), padding)) ||
+      !this.isRendered(createCenteredBox(point, 2 * style.fontSize))
     );
-    if (neighbors.some((glyph) => glyph.name === name)) return null;
-    return positions.map((position) => ({ ...position, ...toBox(position), style, name }));
   }
 
   private isRendered({ minX, minY, maxX, maxY }: Box): boolean {
     const toIndex = (value: number): number => Math.floor(value / TILE_SIZE_POINTS);
     return [minX, maxX].every((x) =>
-      [minY, maxY].every((y) => this.tileKeys.has(`${toIndex(x)}/${toIndex(y)}`)),
+      [minY, maxY].every((y) => this.tileIds.has(computeTileId(toIndex(x), toIndex(y)))),
     );
   }
 }

@@ -20,49 +20,55 @@ export interface PointRule extends BaseRule {
 
 export interface LineRule extends BaseRule {
   lineKind: LineKind;
+  minLength?: number;
+  repeatDistance?: number;
 }
 
+/** Quieter than the station names that the app draws above. */
 const PLAIN_TEXT = {
   fontName: 'medium',
   letterSpacing: 0,
-  color: 'streetLabel',
+  color: 'label',
   haloColor: 'land',
 } as const;
-const TOWN_TEXT = { ...PLAIN_TEXT, fontName: 'semibold' } as const;
-const DISTRICT_TEXT = { ...PLAIN_TEXT, fontName: 'semibold', color: 'label' } as const;
-const TOWN_PADDINGS = { 8: 14, 9: 18, 10: 20, 11: 18, 12: 10 };
+const STRONG_TEXT = { ...PLAIN_TEXT, color: 'strongLabel' } as const;
+const FAINT_TEXT = { ...PLAIN_TEXT, color: 'faintLabel' } as const;
+const TOWN_PADDINGS = { 8: 16, 9: 24, 10: 30, 11: 30, 12: 22 };
 
 // prettier-ignore
 export const LABEL_RULES: (PointRule | LineRule)[] = [
-  { ...TOWN_TEXT, pointKind: 'capital', maxShift: 0, maxCoveredFraction: 1,
-    fontSizes: { 8: 16, 9: 18, 10: 20 } },
-  { ...TOWN_TEXT, pointKind: 'city', maxShift: 21, maxCoveredFraction: 0.15,
-    fontSizes: { 8: 10.5, 9: 11, 10: 11, 11: 11.5, 12: 12, 13: 13, 14: 14 },
+  { ...STRONG_TEXT, pointKind: 'capital', fontName: 'semibold', maxShift: 0, maxCoveredFraction: 1,
+    fontSizes: { 8: 15, 9: 17, 10: 18 } },
+  { ...STRONG_TEXT, pointKind: 'city', maxShift: 21, maxCoveredFraction: 0.1,
+    fontSizes: { 8: 10, 9: 10, 10: 10, 11: 10.5, 12: 11, 13: 12.5, 14: 14 },
     paddings: TOWN_PADDINGS },
-  { ...PLAIN_TEXT, pointKind: 'airport', fontName: 'italic', maxShift: 45, maxCoveredFraction: 0,
-    fontSizes: { 12: 11, 13: 12, 14: 13 } },
-  { ...PLAIN_TEXT, pointKind: 'town', maxShift: 18, maxCoveredFraction: 0.1,
-    fontSizes: { 8: 10, 9: 10, 10: 10, 11: 10.5, 12: 11 },
-    minImportances: { 8: 10_000, 9: 5000, 10: 2000, 11: 500 },
+  { ...STRONG_TEXT, pointKind: 'airport', fontName: 'italic', maxShift: 45, maxCoveredFraction: 0,
+    fontSizes: { 12: 10, 13: 11, 14: 13 } },
+  { ...PLAIN_TEXT, pointKind: 'town', maxShift: 18, maxCoveredFraction: 0,
+    fontSizes: { 8: 9.5, 9: 9.5, 10: 9.5, 11: 9.5, 12: 10 },
+    minImportances: { 8: 10_000, 9: 8000, 10: 3000, 11: 800 },
     paddings: TOWN_PADDINGS },
-  { ...TOWN_TEXT, pointKind: 'town', maxShift: 36, maxCoveredFraction: 0.1,
-    fontSizes: { 13: 12.5, 14: 13 } },
-  { ...DISTRICT_TEXT, pointKind: 'arrondissement', maxShift: 15, maxCoveredFraction: 0,
-    fontSizes: { 11: 10, 12: 12, 13: 14, 14: 16 } },
-  { ...DISTRICT_TEXT, pointKind: 'district', letterSpacing: 1, maxShift: 24, maxCoveredFraction: 0,
-    fontSizes: { 13: 9.5 } },
-  { ...PLAIN_TEXT, lineKind: 'river', fontName: 'italic', letterSpacing: 0.5,
+  { ...STRONG_TEXT, pointKind: 'town', maxShift: 36, maxCoveredFraction: 0.1,
+    fontSizes: { 13: 11.5, 14: 13 } },
+  { ...FAINT_TEXT, pointKind: 'arrondissement', fontName: 'semibold',
+    maxShift: 18, maxCoveredFraction: 0,
+    fontSizes: { 13: 12, 14: 15 } },
+  { ...FAINT_TEXT, pointKind: 'district', letterSpacing: 0.9, maxShift: 24, maxCoveredFraction: 0,
+    fontSizes: { 13: 8.5 } },
+  { ...PLAIN_TEXT, lineKind: 'river', fontName: 'italic', letterSpacing: 0.5, repeatDistance: 480,
     color: 'waterLabel', haloColor: 'water',
-    fontSizes: { 13: 9.5, 14: 10.5 } },
+    fontSizes: { 13: 8.5, 14: 10 } },
   { ...PLAIN_TEXT, pointKind: 'park', fontName: 'italic', maxShift: 9, maxCoveredFraction: 0,
     color: 'parkLabel', haloColor: 'park',
-    fontSizes: { 13: 9.5, 14: 9.5 },
+    fontSizes: { 13: 9, 14: 9.5 },
     minImportances: { 13: 400_000, 14: 70_000 } },
-  { ...PLAIN_TEXT, lineKind: 'primary', fontSizes: { 13: 9, 14: 10 }, paddings: { 13: 3 } },
-  { ...PLAIN_TEXT, lineKind: 'secondary', fontSizes: { 13: 9, 14: 9.5 }, paddings: { 13: 6 } },
-  { ...PLAIN_TEXT, lineKind: 'tertiary', fontSizes: { 13: 9, 14: 9 }, paddings: { 13: 9 } },
-  { ...PLAIN_TEXT, lineKind: 'motorway', fontSizes: { 13: 9, 14: 9.5 }, paddings: { 13: 5 } },
-  { ...PLAIN_TEXT, lineKind: 'minor', letterSpacing: -0.05, fontSizes: { 14: 8.5 } },
+  { ...FAINT_TEXT, lineKind: 'primary', minLength: 110, repeatDistance: 480,
+    fontSizes: { 13: 8.5 }, paddings: { 13: 16 } },
+  { ...STRONG_TEXT, lineKind: 'primary', fontSizes: { 14: 9.5 } },
+  { ...STRONG_TEXT, lineKind: 'secondary', fontSizes: { 14: 9.5 } },
+  { ...STRONG_TEXT, lineKind: 'tertiary', fontSizes: { 14: 9 } },
+  { ...PLAIN_TEXT, lineKind: 'motorway', repeatDistance: 480, fontSizes: { 14: 9 } },
+  { ...STRONG_TEXT, lineKind: 'minor', letterSpacing: -0.05, fontSizes: { 14: 8.5 } },
   { ...PLAIN_TEXT, pointKind: 'hamlet', maxShift: 9, maxCoveredFraction: 0,
-    fontSizes: { 13: 10, 14: 11 } },
+    fontSizes: { 14: 11 } },
 ];

@@ -28,8 +28,6 @@ interface LayoutPass {
 }
 
 const MIN_PADDING = 1;
-/** Puts about two labels of a long street on a phone's screen. */
-const REPEAT_DISTANCE = 190;
 /** No name fits a shorter line. */
 const MIN_LINE_LENGTH = 12;
 const MAX_COVERED_LINE_FRACTION = 0.25;
@@ -43,12 +41,11 @@ function placePointLabels(points: readonly NamedPoint[], rule: PointRule, pass: 
     .sort((first, second) => second.importance - first.importance)
     .flatMap(({ name, point }) => {
       const anchor = scalePoint(point, getWorldSize(zoom));
-      const glyphs = layout.placeLabel({
+      const glyphs = layout.placeLabels({
         name,
         style,
         padding,
         candidates: listPointCandidates(name, style, anchor, rule.maxShift),
-        repeatDistance: REPEAT_DISTANCE,
         maxCoveredFraction: rule.maxCoveredFraction,
       });
       return glyphs.length > 0 ? [padBox(computeBox(glyphs), style.fontSize / 2)] : [];
@@ -63,24 +60,21 @@ function placeLineLabels(lines: readonly NamedLine[], rule: LineRule, pass: Layo
       name,
       line: measureLine(points.map((point) => scalePoint(point, getWorldSize(zoom)))),
     }))
-    .filter(({ line }) => line.length >= MIN_LINE_LENGTH)
+    .filter(({ line }) => line.length >= (rule.minLength ?? MIN_LINE_LENGTH))
     .sort((first, second) => second.line.length - first.line.length);
   for (const { name, line } of measuredLines) {
     const runs = listNameVariants(name, zoom === DETAIL_ZOOM).map((variant) =>
       typesetText(variant, style),
     );
     const candidates = listLineCandidates(runs, line, (point) => layout.isCovered(point, style));
-    for (let distance = 0; distance < line.length; distance += REPEAT_DISTANCE) {
-      const glyphs = layout.placeLabel({
-        name,
-        style,
-        padding,
-        candidates,
-        repeatDistance: REPEAT_DISTANCE,
-        maxCoveredFraction: MAX_COVERED_LINE_FRACTION,
-      });
-      if (glyphs.length === 0) break;
-    }
+    layout.placeLabels({
+      name,
+      style,
+      padding,
+      candidates,
+      repeatDistance: rule.repeatDistance,
+      maxCoveredFraction: MAX_COVERED_LINE_FRACTION,
+    });
   }
 }
 

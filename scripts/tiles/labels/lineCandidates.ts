@@ -10,6 +10,8 @@ const MAX_OVERHANG = 7;
 const MAX_DEVIATION = 2.5;
 /** The baseline's greatest distance from its chord, as a fraction of the chord's length. */
 const MAX_BULGE = 0.11;
+/** How much a bend may crowd or spread the glyphs, as a fraction of their advance. */
+const MAX_SPACING_ERROR = 0.04;
 /** Moves a name beside its street, clear of a metro line that runs under it. */
 const SIDE_OFFSET = 8;
 
@@ -30,9 +32,12 @@ function positionAlongLine(
   const [start, middle, end] = [-halfWidth, 0, halfWidth].map(getLinePoint);
   const slope = { x: (end.x - start.x) / 2, y: (end.y - start.y) / 2 };
   const bulge = { x: (start.x + end.x) / 2 - middle.x, y: (start.y + end.y) / 2 - middle.y };
-  // A chord much shorter than the text means a zigzag, which would crowd the glyphs.
-  if (computeDistance(start, end) < 0.96 * run.width) return null;
-  if (Math.hypot(bulge.x, bulge.y) > MAX_BULGE * run.width) return null;
+  // A chord much shorter than the text means a zigzag.
+  if (computeDistance(start, end) < (1 - MAX_SPACING_ERROR) * run.width) return null;
+  const bulgeLength = Math.hypot(bulge.x, bulge.y);
+  if (bulgeLength > MAX_BULGE * run.width) return null;
+  const curvature = (2 * bulgeLength) / halfWidth ** 2;
+  if (curvature * Math.abs(sideOffset) > MAX_SPACING_ERROR) return null;
 
   const positions: GlyphPosition[] = [];
   for (const { outline, offset } of run.glyphs) {

@@ -5,7 +5,7 @@ import { normalizeText } from '@/services/search/normalizeText';
 
 import type { Corrections } from '../corrections';
 import { MAX_REGION_ZOOM } from '../coverage';
-import { computeArea, containsPoint, type Point } from '../geometry';
+import { computeArea, computeBox, computeDistance, containsPoint, type Point } from '../geometry';
 import {
   DETAIL_ZOOM,
   METERS_PER_WORLD_UNIT,
@@ -37,6 +37,8 @@ const POPULATION_RANGES: Partial<Record<string, [min: number, max: number]>> = {
 const MIN_CITY_POPULATION = 50_000;
 const MIN_CAPITAL_POPULATION = 1_000_000;
 const PARK_SUBCLASSES = ['park', 'garden', 'cemetery'];
+/** As a fraction of the polygon's side. A point farther off center names a part of the park. */
+const MAX_PARK_POINT_OFFSET = 0.2;
 
 /** The source's `place` layer has no rank, so towns are ranked by `populations`. */
 export function classifyPlace(
@@ -81,29 +83,40 @@ export function collectPlaces(
   return [...places, ...airports];
 }
 
+/** Polygons are unnamed. The source puts a park's named point at the centroid of its polygon. */
+function findParkGround(park: Feature, grounds: readonly Feature[]): Feature | undefined {
+  const point = park.parts[0][0];
+  const [ground] = grounds
+    .filter(({ className, subclassName }) => [className, subclassName].includes(park.subclassName))
+    .filter(({ parts }) => containsPoint(parts, point))
+    .sort((first, second) => computeArea(first.parts) - computeArea(second.parts));
+  if (!ground) return undefined;
+  const { minX, minY, maxX, maxY } = computeBox(ground.parts.flat());
+  const offset = computeDistance(point, { x: (minX + maxX) / 2, y: (minY + maxY) / 2 });
+  return offset < MAX_PARK_POINT_OFFSET * Math.sqrt(computeArea(ground.parts)) ? ground : undefined;
+}
+
 /** Skips the parks that hold one of `labeledCoordinates`, which the app names itself. */
 export function collectParks(
   source: VectorSource,
   labeledCoordinates: readonly Coordinate[],
 ): NamedPoint[] {
   const labeledPoints = labeledCoordinates.map(projectCoordinate);
-  return source.listTiles(DETAIL_ZOOM).flatMap((address) => {
-    const grounds = ['landcover', 'landuse'].flatMap((layer) =>
-      source.readFeatures(address, layer),
-    );
-    return source
-      .readFeatures(address, 'poi')
-      .flatMap(({ name, subclassName, parts }): NamedPoint[] => {
-        if (name === '' || !PARK_SUBCLASSES.includes(subclassName)) return [];
-        const point = parts[0][0];
-        // Polygons are unnamed: a park's own is the smallest one of its kind around its point.
-        const [ground] = grounds
-          .filter((feature) => [feature.className, feature.subclassName].includes(subclassName))
-          .filter((feature) => containsPoint(feature.parts, point))
-          .sort((first, second) => computeArea(first.parts) - computeArea(second.parts));
-        if (!ground || labeledPoints.some((other) => containsPoint(ground.parts, other))) return [];
-        const importance = computeArea(ground.parts) * METERS_PER_WORLD_UNIT ** 2;
-        return [{ kind: 'park', name: name.split(' - ')[0], point, importance }];
+  const parks: NamedPoint[] = [];
+  for (const address of source.listTiles(DETAIL_ZOOM)) {
+    const grounds = ['landcover', 'landuse'].flatMap((name) => source.readFeatures(address, name));
+    for (const poi of source.readFeatures(address, 'poi')) {
+      if (poi.name === '' || !PARK_SUBCLASSES.includes(poi.subclassName)) continue;
+      const ground = findParkGround(poi, grounds);
+      if (!ground || labeledPoints.some((point) => containsPoint(ground.parts, point))) continue;
+      const importance = computeArea(ground.parts) * METERS_PER_WORLD_UNIT ** 2;
+      parks.push({
+        kind: 'park',
+        name: poi.name.split(' - ')[0],
+        point: poi.parts[0][0],
+        importance,
       });
-  });
+    }
+  }
+  return parks;
 }

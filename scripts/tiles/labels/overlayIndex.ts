@@ -11,11 +11,18 @@ export interface Overlay {
   tracks: readonly Coordinate[][];
 }
 
+export interface OverlayIndex {
+  coveredAreas: RBush<Box>;
+  /** Left and right of each marker, where the app prefers to draw its name. */
+  nameAreas: RBush<Box>;
+}
+
 const MARKER_SIZE = 15;
-const TRACK_WIDTH = 3;
+const NAME_AREA_WIDTH = 130;
+const TRACK_WIDTH = 4;
 
 /** Indexes the area that `overlay` covers at `zoom`, in points, so that labels can avoid it. */
-export function indexOverlay({ markers, tracks }: Overlay, zoom: number): RBush<Box> {
+export function indexOverlay({ markers, tracks }: Overlay, zoom: number): OverlayIndex {
   const toPoint = (coordinate: Coordinate): Point =>
     scalePoint(projectCoordinate(coordinate), getWorldSize(zoom));
   const boxes = markers.map((marker) => createCenteredBox(toPoint(marker), MARKER_SIZE));
@@ -25,5 +32,11 @@ export function indexOverlay({ markers, tracks }: Overlay, zoom: number): RBush<
       boxes.push(createCenteredBox(line.getPointAt(distance), TRACK_WIDTH));
     }
   }
-  return new RBush<Box>().load(boxes);
+  const nameBoxes = markers.map((marker) =>
+    createCenteredBox(toPoint(marker), NAME_AREA_WIDTH, MARKER_SIZE),
+  );
+  return {
+    coveredAreas: new RBush<Box>().load(boxes),
+    nameAreas: new RBush<Box>().load(nameBoxes),
+  };
 }

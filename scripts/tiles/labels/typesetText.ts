@@ -1,14 +1,18 @@
-import { openSync, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { readFileSync } from 'node:fs';
 
 import type { TileColorName } from '../tileColors';
 
+function readInterFont(variant: string): Font {
+  const filePath = require.resolve(`@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`);
+  return create(readFileSync(filePath)) as Font;
+}
+
 const FONTS = {
-  medium: openSync(require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf')),
-  semibold: openSync(require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf')),
-  bold: openSync(require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')),
-  italic: openSync(
-    require.resolve('@expo-google-fonts/inter/500Medium_Italic/Inter_500Medium_Italic.ttf'),
-  ),
+  medium: readInterFont('500Medium'),
+  semibold: readInterFont('600SemiBold'),
+  bold: readInterFont('700Bold'),
+  italic: readInterFont('500Medium_Italic'),
 };
 
 export interface FontStyle {
@@ -25,7 +29,6 @@ export interface TextStyle extends FontStyle {
 
 /** A glyph's shape in font units, y up, centered on its advance and on the text's midline. */
 export interface GlyphOutline {
-  id: string;
   pathData: string;
   unitsPerEm: number;
 }
@@ -39,7 +42,14 @@ export interface TextRun {
 /** Between half the x-height and half the cap height, in em. */
 const MIDLINE_HEIGHT = 0.33;
 
+const runsByKey = new Map<string, GlyphRun>();
 const outlinesById = new Map<string, GlyphOutline>();
+
+function layOutText(font: Font, text: string): GlyphRun {
+  const key = `${font.postscriptName}-${text}`;
+  if (!runsByKey.has(key)) runsByKey.set(key, font.layout(text));
+  return runsByKey.get(key)!;
+}
 
 function getOutline(font: Font, glyphId: number): GlyphOutline {
   const id = `${font.postscriptName}-${glyphId}`;
@@ -47,16 +57,16 @@ function getOutline(font: Font, glyphId: number): GlyphOutline {
     const { unitsPerEm } = font;
     const { path, advanceWidth } = font.getGlyph(glyphId);
     const pathData = path.translate(-advanceWidth / 2, -MIDLINE_HEIGHT * unitsPerEm).toSVG();
-    outlinesById.set(id, { id, pathData, unitsPerEm });
+    outlinesById.set(id, { pathData, unitsPerEm });
   }
   return outlinesById.get(id)!;
 }
 
 /** Lays out one line of text in Inter, with kerning. */
 export function typesetText(text: string, style: FontStyle): TextRun {
-  const font = FONTS[style.fontName] as Font;
+  const font = FONTS[style.fontName];
   const scale = style.fontSize / font.unitsPerEm;
-  const run = font.layout(text);
+  const run = layOutText(font, text);
   const width = run.advanceWidth * scale + (run.glyphs.length - 1) * style.letterSpacing;
   let cursor = -width / 2;
   const glyphs = run.glyphs.map((glyph, index) => {
