@@ -1,12 +1,23 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { MarkerView } from '@/components/map/MarkerView';
-import type { MapMarker } from '@/models/map';
+import type { Frame, MapMarker } from '@/models/map';
 import { toLatLng } from './region';
 
 /** Android redraws a marker's bitmap while it tracks changes. This covers the first layout. */
 const TRACKING_DURATION_MS = 500;
+
+/**
+ * Android draws the marker's first native child into a bitmap and positions it by `anchor`.
+ *
+ * On iOS, react-native-maps sizes an annotation only after MapKit has positioned it, which shifts
+ * it by up to half its size. The annotation therefore keeps a size of zero, and its content
+ * overflows it. Taps then reach the map, with their exact coordinate.
+ */
+function getContentStyle(frame: Frame): ViewStyle | undefined {
+  return Platform.OS === 'ios' ? { position: 'absolute', ...frame } : undefined;
+}
 
 const NativeMarker = memo(function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
   const [tracksViewChanges, setTracksViewChanges] = useState(Platform.OS === 'android');
@@ -21,15 +32,15 @@ const NativeMarker = memo(function NativeMarker({ marker }: { marker: MapMarker 
     <Marker
       identifier={marker.key}
       coordinate={toLatLng(marker.coordinate)}
-      // Android reads `anchor`, and iOS `centerOffset`.
       anchor={{ x: -left / width, y: -top / height }}
-      centerOffset={{ x: left + width / 2, y: top + height / 2 }}
       zIndex={marker.zIndex}
       tracksViewChanges={tracksViewChanges}
     >
       {/* Both platforms size a marker by its first native child, so it must not be flattened. */}
-      <View collapsable={false} style={{ width, height }}>
-        <MarkerView marker={marker} />
+      <View collapsable={false}>
+        <View testID="native-marker-content" style={getContentStyle(marker.frame)}>
+          <MarkerView marker={marker} />
+        </View>
       </View>
     </Marker>
   );

@@ -1,6 +1,11 @@
 import { Fragment, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { type MapPressEvent, type MapViewProps } from 'react-native-maps';
+import MapView, {
+  type EdgePadding,
+  type MapPressEvent,
+  type MapViewProps,
+} from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_ZOOM } from '@/constants/mapStyle';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTileStore } from '@/hooks/useStores';
@@ -16,6 +21,19 @@ import { useNativeCamera } from './useNativeCamera';
 
 /** How far a pinch may pass `maxZoom`. Without it, an attempt to zoom further would go unnoticed. */
 const ZOOM_OVERSHOOT = 0.5;
+
+/** The search panel with its favorites, the category chips and the attribution, in points. */
+const BOTTOM_CONTROLS_HEIGHT = 196;
+
+/**
+ * Lifts the SDK's logo and legal link above the bottom controls. Both SDKs center the camera in the
+ * padded area, so the top gets the same padding, to which iOS adds `safeAreaTop` by itself.
+ */
+function getMapPadding(viewHeight: number, safeAreaTop: number): EdgePadding {
+  // Google's SDK throws if the padding leaves no room for a region.
+  const bottom = Math.min(BOTTOM_CONTROLS_HEIGHT, viewHeight / 3);
+  return { top: bottom - (Platform.OS === 'ios' ? safeAreaTop : 0), right: 0, bottom, left: 0 };
+}
 
 /** iOS applies zoom limits only after a gesture, with an animation that would compete with ours. */
 function getPlatformProps(maxZoom: number): MapViewProps {
@@ -33,6 +51,7 @@ export function NativeStreetMap(props: NativeStreetMapProps): ReactElement {
   const { scene, maxZoom, onPress, onMapLoaded } = props;
   const { scheme, mapColors } = useTheme();
   const { size, onLayout } = useViewSize();
+  const safeInsets = useSafeAreaInsets();
   const mapRef = useRef<MapView>(null);
   const { settledCamera, ...cameraHandlers } = useNativeCamera(mapRef, size.width, props);
 
@@ -59,6 +78,7 @@ export function NativeStreetMap(props: NativeStreetMapProps): ReactElement {
         testID="native-map"
         style={StyleSheet.absoluteFill}
         initialRegion={toRegion(settledCamera, size.width)}
+        mapPadding={getMapPadding(size.height, safeInsets.top)}
         userInterfaceStyle={scheme}
         rotateEnabled={false}
         pitchEnabled={false}
