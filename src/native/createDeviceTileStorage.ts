@@ -55,7 +55,15 @@ export function createDeviceTileStorage(): TileStorage {
       }
       temporaryFile.moveSync(file, { overwrite: true });
     },
-    appendText: (path, text) => new File(getUri(path)).write(text, { append: true }),
+    appendText(path, text) {
+      // On iOS, `write` with `append` raises an Objective-C exception when the disk is full.
+      const handle = new File(getUri(path)).open(FileMode.Append);
+      try {
+        handle.writeBytes(new TextEncoder().encode(text));
+      } finally {
+        handle.close();
+      }
+    },
     deleteFile(path) {
       if (hasFile(path)) new File(getUri(path)).delete();
     },
