@@ -12,6 +12,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { SheetLayout } from '@/hooks/useMapLayout';
 import { useMapStore } from '@/hooks/useStores';
+import { formatWalkFromStation } from '@/i18n/describePlace';
 import type { Place } from '@/models/place';
 import type { PoiCategory } from '@/models/poi';
 import { getPlaceKey } from '@/services/places/placeKey';
@@ -26,7 +27,7 @@ interface CategorySheetProps {
 }
 
 export function CategorySheet({ category, layout }: CategorySheetProps): ReactElement {
-  const { t } = useTranslation('map');
+  const { t, i18n } = useTranslation('map');
   const { categoryColors } = useTheme();
   const language = useLanguage();
   const { selectPlace, clearOverlay } = useMapStore((state) => state);
@@ -52,7 +53,11 @@ export function CategorySheet({ category, layout }: CategorySheetProps): ReactEl
         contentContainerStyle={styles.list}
         renderItem={({ item, index }: ListRenderItemInfo<Place>) => (
           <ListCell isFirst={index === 0} isLast={index === places.length - 1}>
-            <PlaceRow place={item} onPress={() => selectPlace(item)} />
+            <PlaceRow
+              place={item}
+              subtitle={formatWalkFromStation(i18n, item)}
+              onPress={() => selectPlace(item)}
+            />
           </ListCell>
         )}
       />

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     opacity: 0.92,
     pointerEvents: 'none',
   },
-  text: { fontSize: 9.5, lineHeight: 14 },
+  text: { fontSize: 9.5, lineHeight: 14, letterSpacing: -0.2 },
 });

@@ -11,6 +11,7 @@ import { maxFontScales, radii, spacing } from '@/constants/theme';
 import { formatPlaceName } from '@/i18n/describePlace';
 import { formatDuration, formatLineName, joinDetails } from '@/i18n/format';
 import type { MapOverlay } from '@/models/map';
+import { countLineStations } from '@/services/guidance/lineStrip';
 import { getLine } from '@/services/transit/lines';
 
 export type BarOverlay = Exclude<MapOverlay, { type: 'category' }>;
@@ -20,14 +21,14 @@ function OverlaySummary({
 }: {
   overlay: Exclude<BarOverlay, { type: 'quiz' }>;
 }): ReactElement {
-  const { t, i18n } = useTranslation('map');
+  const { t, i18n } = useTranslation(['map', 'station']);
 
   function describeOverlay(): { title: string; lineIds: string[] } {
     if (overlay.type === 'line') {
       const line = getLine(overlay.lineId);
-      const count = new Set(line.stationSequence.flat()).size;
+      const count = countLineStations(line);
       return {
-        title: joinDetails([formatLineName(i18n, line), t('overlay.stationCount', { count })]),
+        title: joinDetails([formatLineName(i18n, line), t('station:line.stationCount', { count })]),
         lineIds: [line.id],
       };
     }
@@ -62,17 +63,16 @@ interface OverlayBarProps {
 export function OverlayBar({ overlay, onBack, onClear }: OverlayBarProps): ReactElement {
   const { t } = useTranslation('map');
   const backProps = {
-    icon: 'chevron-back',
     label: t(`overlay.${overlay.type}.back`),
     onPress: () => onBack(overlay),
-  } as const;
+  };
   return (
     <GlassSurface radius={radii.panel} style={styles.bar}>
       {overlay.type === 'quiz' ? (
         <Button {...backProps} style={styles.summary} />
       ) : (
         <>
-          <IconButton {...backProps} />
+          <IconButton icon="chevron-back" {...backProps} />
           <OverlaySummary overlay={overlay} />
         </>
       )}

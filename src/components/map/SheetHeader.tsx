@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { maxFontScales, MIN_TARGET_SIZE, spacing } from '@/constants/theme';
 
-/** A longer title is set smaller, so that the actions below it stay in the collapsed sheet. */
-const MAX_HEADING_LENGTH = 24;
+const MEAN_HEADING_CHARACTER_WIDTH = 11;
+const SIDE_WIDTH = spacing.md + MIN_TARGET_SIZE + spacing.sm;
 
 interface SheetHeaderProps {
   title: string;
@@ -18,6 +18,9 @@ interface SheetHeaderProps {
 
 export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
+  // A title that would wrap is set smaller, so that the actions stay in the collapsed sheet.
+  const isTitleLong =
+    title.length * MEAN_HEADING_CHARACTER_WIDTH > useWindowDimensions().width - 2 * SIDE_WIDTH;
   const textProps = { maxFontSizeMultiplier: maxFontScales.overlay, style: styles.text };
   return (
     <View style={styles.header}>
@@ -26,7 +29,7 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
         <AppText
           {...textProps}
           role="heading"
-          variant={title.length > MAX_HEADING_LENGTH ? 'body' : 'heading'}
+          variant={isTitleLong ? 'body' : 'heading'}
           weight="semibold"
         >
           {title}

@@ -42,6 +42,5 @@ export const map = {
     line: { back: 'Back to line', clear: 'Clear line' },
     quiz: { back: 'Back to quiz', clear: 'Clear pin' },
     routeTitle: '{{duration}} to {{destination}}',
-    stationCount: '{{count}} stations',
   },
 } as const;

@@ -10,7 +10,7 @@ export const map: Translation<typeof englishMap> = {
     'Vous êtes hors ligne. La carte, les itinéraires et vos favoris restent disponibles.',
   zoomLimit: 'Une connexion est nécessaire pour plus de détails',
   attribution: {
-    street: '© OpenMapTiles © les contributeurs d’OpenStreetMap',
+    street: '© OpenMapTiles © contributeurs OpenStreetMap',
     diagram: 'Données : Île-de-France Mobilités',
   },
   categories: {
@@ -46,6 +46,5 @@ export const map: Translation<typeof englishMap> = {
     line: { back: 'Retour à la ligne', clear: 'Effacer la ligne' },
     quiz: { back: 'Retour au quiz', clear: 'Effacer le repère' },
     routeTitle: '{{duration}} · {{destination}}',
-    stationCount: '{{count}} stations',
   },
 };

@@ -2,6 +2,9 @@ import type { Frame } from '@/models/map';
 import type { ScreenPoint } from '@/services/tiles/viewportCamera';
 
 const CELL_SIZE = 64;
+/** Cell coordinates wrap around at this power of two, so that any position has a cell. */
+const GRID_SIZE = 16;
+const GRID_MASK = GRID_SIZE - 1;
 
 interface Box {
   left: number;
@@ -10,34 +13,20 @@ interface Box {
   bottom: number;
 }
 
-/**
- * A uniform grid of occupied boxes. It is rebuilt for each scene, where an R-tree's insertions
- * would cost more than its queries save. Boxes outside `area` go to the border cells.
- */
+/** A spatial hash of occupied boxes. Insertion is constant-time, as each scene fills a new one. */
 export class CollisionGrid {
-  private readonly cells: (Box[] | undefined)[];
-  private readonly columnCount: number;
-  private readonly rowCount: number;
-
-  constructor(private readonly area: Frame) {
-    this.columnCount = Math.ceil(area.width / CELL_SIZE);
-    this.rowCount = Math.ceil(area.height / CELL_SIZE);
-    this.cells = new Array(this.columnCount * this.rowCount);
-  }
+  private readonly cells: (Box[] | undefined)[] = new Array(GRID_SIZE * GRID_SIZE).fill(undefined);
 
   /** `frame` is relative to `origin`. */
   insert(origin: ScreenPoint, frame: Frame): void {
     const left = origin.x + frame.left;
     const top = origin.y + frame.top;
-    const right = left + frame.width;
-    const bottom = top + frame.height;
-    const box = { left, top, right, bottom };
-    const firstColumn = this.getColumn(left);
-    const lastColumn = this.getColumn(right);
-    const lastRow = this.getRow(bottom);
-    for (let row = this.getRow(top); row <= lastRow; row++) {
-      for (let column = firstColumn; column <= lastColumn; column++) {
-        (this.cells[row * this.columnCount + column] ??= []).push(box);
+    const box = { left, top, right: left + frame.width, bottom: top + frame.height };
+    const lastRow = (box.bottom / CELL_SIZE) | 0;
+    const lastColumn = (box.right / CELL_SIZE) | 0;
+    for (let row = (top / CELL_SIZE) | 0; row <= lastRow; row++) {
+      for (let column = (left / CELL_SIZE) | 0; column <= lastColumn; column++) {
+        (this.cells[(row & GRID_MASK) * GRID_SIZE + (column & GRID_MASK)] ??= []).push(box);
       }
     }
   }
@@ -48,31 +37,20 @@ export class CollisionGrid {
     const top = origin.y + frame.top - margin;
     const right = left + frame.width + 2 * margin;
     const bottom = top + frame.height + 2 * margin;
-    const firstColumn = this.getColumn(left);
-    const lastColumn = this.getColumn(right);
-    const lastRow = this.getRow(bottom);
-    for (let row = this.getRow(top); row <= lastRow; row++) {
-      for (let column = firstColumn; column <= lastColumn; column++) {
-        const boxes = this.cells[row * this.columnCount + column];
+    const lastRow = (bottom / CELL_SIZE) | 0;
+    const lastColumn = (right / CELL_SIZE) | 0;
+    for (let row = (top / CELL_SIZE) | 0; row <= lastRow; row++) {
+      for (let column = (left / CELL_SIZE) | 0; column <= lastColumn; column++) {
+        const boxes = this.cells[(row & GRID_MASK) * GRID_SIZE + (column & GRID_MASK)];
         if (boxes === undefined) continue;
-        for (let index = 0; index < boxes.length; index++) {
+        for (let index = boxes.length - 1; index >= 0; index--) {
           const box = boxes[index];
-          if (left < box.right && right > box.left && top < box.bottom && bottom > box.top) {
+          if (top < box.bottom && bottom > box.top && left < box.right && right > box.left) {
             return true;
           }
         }
       }
     }
     return false;
-  }
-
-  private getColumn(x: number): number {
-    const column = ((x - this.area.left) / CELL_SIZE) | 0;
-    return column < 0 ? 0 : column < this.columnCount ? column : this.columnCount - 1;
-  }
-
-  private getRow(y: number): number {
-    const row = ((y - this.area.top) / CELL_SIZE) | 0;
-    return row < 0 ? 0 : row < this.rowCount ? row : this.rowCount - 1;
   }
 }

@@ -34,9 +34,9 @@ interface PlacedMarker extends ScreenPoint {
 export class MarkerLayout {
   private readonly markersById = new Map<string, PlacedMarker>();
   private unlabeledMarkers: PlacedMarker[] = [];
-  private readonly symbolGrid: CollisionGrid;
-  private readonly labelGrid: CollisionGrid;
-  private readonly obstacleGrid: CollisionGrid;
+  private readonly symbolGrid = new CollisionGrid();
+  private readonly labelGrid = new CollisionGrid();
+  private readonly obstacleGrid = new CollisionGrid();
   private readonly worldSize: number;
   private readonly origin: WorldPoint;
 
@@ -45,16 +45,7 @@ export class MarkerLayout {
     private readonly level: DetailLevel,
   ) {
     const { camera, size } = request;
-    const area = {
-      left: -MARKER_MARGIN,
-      top: -MARKER_MARGIN,
-      width: size.width + 2 * MARKER_MARGIN,
-      height: size.height + 2 * MARKER_MARGIN,
-    };
     const { minX, minY } = getViewBounds(camera, size, 0);
-    this.symbolGrid = new CollisionGrid(area);
-    this.labelGrid = new CollisionGrid(area);
-    this.obstacleGrid = new CollisionGrid(area);
     this.worldSize = getWorldSize(camera.zoom);
     this.origin = { x: minX, y: minY };
   }
@@ -79,9 +70,13 @@ export class MarkerLayout {
     });
   }
 
-  /** A cheap test that spares building a candidate: is any symbol within `distance` of `point`? */
-  hasSymbolNear(point: WorldPoint, distance: number): boolean {
-    return this.symbolGrid.collides(this.toScreenPoint(point), EMPTY_FRAME, distance);
+  /** True under a label or within `distance` of a symbol. Spares building a candidate. */
+  isOccupied(point: WorldPoint, distance: number): boolean {
+    const origin = this.toScreenPoint(point);
+    return (
+      this.symbolGrid.collides(origin, EMPTY_FRAME, distance) ||
+      this.labelGrid.collides(origin, EMPTY_FRAME, 0)
+    );
   }
 
   hasObstacleNear(point: WorldPoint, distance: number): boolean {
@@ -157,7 +152,7 @@ export class MarkerLayout {
 
   private insertSymbol(marker: PlacedMarker): void {
     const { id, symbol, symbolFrame } = marker.candidate;
-    // The location dot takes no area: labels would jump around it as the user walks.
+    // The location dot must not displace the station that the user is standing at.
     if (symbol.type !== 'location') this.symbolGrid.insert(marker, symbolFrame);
     this.markersById.set(id, marker);
   }
@@ -170,14 +165,14 @@ export class MarkerLayout {
     avoidsObstacles: boolean,
   ): boolean {
     const { candidate, x } = marker;
-    if (!candidate.place?.label) return false;
+    if (!candidate.place?.label || !candidate.labelSides) return false;
     const fontSize = baseFontSize * this.request.fontScale;
     const text = measureLabel(candidate.place.label, fontSize);
     const viewWidth = this.request.size.width;
     const isInView = x >= 0 && x <= viewWidth;
 
     for (let index = 0; index < candidate.labelSides.length; index++) {
-      const side = Number(candidate.labelSides[index]);
+      const side = +candidate.labelSides[index];
       const frame = getLabelFrame(candidate.symbolFrame, text, side);
       const left = x + frame.left;
       const right = left + frame.width;

@@ -5,12 +5,12 @@ import { getViewBounds, intersectsBounds } from './camera';
 import { getDetailLevel } from './detailLevels';
 import { getHighlight } from './highlight';
 import type { MapData } from './mapData';
-import { createLocationCandidate } from './markerCandidates';
 import { MARKER_MARGIN, MarkerLayout } from './MarkerLayout';
 import {
   getPinCategory,
   placeIntermediateStops,
   placeKeyStops,
+  placeLocationDot,
   placeNearestStation,
   placePin,
 } from './placeFocusMarkers';
@@ -52,7 +52,7 @@ export function buildMapScene(data: MapData, request: SceneRequest): MapScene {
   const highlight = getHighlight(overlay);
 
   addTileLabelObstacles(data, context);
-  if (userPosition) layout.forceSymbol(createLocationCandidate(userPosition));
+  if (userPosition) placeLocationDot(context, userPosition);
   if (selectedPlace) placePin(context, selectedPlace, getPinCategory(selectedPlace));
   if (overlay?.type === 'quiz') placePin(context, overlay.place, 'quiz');
   if (highlight) placeKeyStops(context, highlight);

@@ -1,4 +1,5 @@
 /** Places what the user asked to see: pins, a highlighted route or line, a category. */
+import type { Coordinate } from '@/models/geo';
 import type { PinCategory } from '@/models/map';
 import type { Place } from '@/models/place';
 import {
@@ -22,6 +23,7 @@ import type { StationFeature } from './mapData';
 import {
   createBadgeCandidate,
   createCandidate,
+  createLocationCandidate,
   createPinCandidate,
   createStationCandidate,
 } from './markerCandidates';
@@ -29,6 +31,8 @@ import { MARKER_MARGIN } from './MarkerLayout';
 import type { MarkerCandidate } from './toMapMarker';
 import type { SceneContext } from './SceneRequest';
 
+/** The dot without its halo. */
+const LOCATION_DOT_SIZE = { width: 24, height: 24 };
 const END_SIZE = 15;
 const TRANSFER_SIZE = 22;
 const MIN_STOP_SIZE = 9;
@@ -49,6 +53,11 @@ export function getPinCategory(place: Place): PinCategory {
   return findPlacePoi(place)?.category ?? 'address';
 }
 
+export function placeLocationDot({ layout, request }: SceneContext, position: Coordinate): void {
+  layout.forceSymbol(createLocationCandidate(position));
+  layout.addObstacle(getViewBounds({ ...request.camera, center: position }, LOCATION_DOT_SIZE, 0));
+}
+
 /** The pin replaces the place's own symbol. */
 export function placePin(context: SceneContext, place: Place, category: PinCategory): void {
   const point = findStationFeature(context, place.refId) ?? projectCoordinate(place);
@@ -60,7 +69,9 @@ export function placeNearestStation(context: SceneContext, place: Place): Highli
   const feature = findStationFeature(context, findNearestStation(place).station.id);
   if (!feature) return [];
   context.layout.placeSymbol(createStationCandidate(feature, context.request, context.level), 0);
-  return [createWalkPath(place, unprojectPoint(feature))];
+  const walk = createWalkPath(place, unprojectPoint(feature));
+  addPathObstacle(context, walk);
+  return [walk];
 }
 
 function createStopCandidate(context: SceneContext, stop: HighlightStop): MarkerCandidate {
@@ -102,12 +113,16 @@ function sampleVisiblePoints({ request }: SceneContext, path: HighlightPath): Wo
   return samples;
 }
 
+function addPathObstacle(context: SceneContext, path: HighlightPath): void {
+  for (const { x, y } of sampleVisiblePoints(context, path)) {
+    context.layout.addObstacle({ minX: x, minY: y, maxX: x, maxY: y });
+  }
+}
+
 /** Places the symbols of a highlight's ends and transfers, and steers labels off its paths. */
 export function placeKeyStops(context: SceneContext, { paths, stops }: Highlight): void {
   const { layout, request } = context;
-  for (const { x, y } of paths.flatMap((path) => sampleVisiblePoints(context, path))) {
-    layout.addObstacle({ minX: x, minY: y, maxX: x, maxY: y });
-  }
+  for (const path of paths) addPathObstacle(context, path);
   const route = request.overlay?.type === 'route' ? request.overlay.route : null;
   if (route) {
     const { destPlace } = route;

@@ -30,6 +30,8 @@ const MIN_HUB_LINE_COUNT = 4;
 /** Points of interest up to this rank go before the names of ordinary stations. */
 const MAX_LANDMARK_RANK = 15;
 const LANDMARK_DIRECTIONS = [{ x: 0, y: 0 }, ...LABEL_DIRECTIONS];
+/** A station that is shown only with its name tries its best sides alone. */
+const OPTIONAL_STATION_SIDE_COUNT = 3;
 const MAX_FAVORITE_COUNT = 20;
 const MIN_BADGE_ZOOMS = { rer: 8, train: 9, metro: 12, tram: 12, shuttle: 13 } as const;
 
@@ -54,8 +56,11 @@ function placeStations({ layout, request, level }: SceneContext, stations: Stati
   // Where stations are thinned out, a symbol without a name says nothing, except on a line.
   const needsLabel = stationSpacing > 0 && (request.mode === 'street' || level.zoom < CITY_ZOOM);
   for (let index = 0; index < stations.length && !layout.isFull; index++) {
-    if (layout.hasSymbolNear(stations[index], stationSpacing + stopSize / 2)) continue;
+    if (layout.isOccupied(stations[index], stationSpacing + stopSize / 2)) continue;
     const candidate = createStationCandidate(stations[index], request, level);
+    if (needsLabel && !isHub(stations[index])) {
+      candidate.labelSides = candidate.labelSides.slice(0, OPTIONAL_STATION_SIDE_COUNT);
+    }
     const isPlaced = needsLabel
       ? layout.placeLabeledSymbol(candidate, stationSpacing)
       : layout.placeSymbol(candidate, stationSpacing);
@@ -113,11 +118,10 @@ function placeLineBadges(
 }
 
 function isPoiShown(feature: PoiFeature, level: DetailLevel): boolean {
-  const { poi } = feature;
-  if (poi.rank > level.maxPoiRank) return false;
-  if (!isInCityCenter(feature)) return true;
+  const { rank, category } = feature.poi;
+  if (rank > level.maxPoiRank) return rank <= MAX_LANDMARK_RANK && !isInCityCenter(feature);
   // A main-line station would repeat the name of its metro station.
-  return poi.category === 'transport' ? level.zoom > ALL_STATIONS_ZOOM : level.zoom >= CITY_ZOOM;
+  return category !== 'transport' || rank <= MAX_LANDMARK_RANK || level.zoom > ALL_STATIONS_ZOOM;
 }
 
 function placeFeatures(
@@ -145,6 +149,13 @@ function placeFeatures(
   placeStations(context, showsAllStations ? stations : stations.filter(isHub));
   if (!showsAllStations) layout.placeLabels();
   for (const feature of shownPois.filter(({ poi }) => poi.rank <= MAX_LANDMARK_RANK)) {
+    if (level.zoom >= CITY_ZOOM && !isInCityCenter(feature)) {
+      // Outside Paris a landmark has a single station, which its icon must not hide.
+      placeStations(
+        context,
+        stations.filter(({ station }) => station.id === feature.poi.nearestStationId),
+      );
+    }
     placeLandmark(context, feature);
   }
   if (!showsAllStations) placeStations(context, stations);
@@ -153,6 +164,24 @@ function placeFeatures(
     if (layout.isFull) return;
     layout.placeLabeledSymbol(createPoiCandidate(feature, language, POI_SIZE), POI_SPACING);
   }
+}
+
+/** `outer` holds the points that are in `outerBounds` but not in `innerBounds`. Keeps the order. */
+function partitionPoints<Point extends WorldPoint>(
+  points: Point[],
+  innerBounds: WorldBounds,
+  outerBounds: WorldBounds,
+): { inner: Point[]; outer: Point[] } {
+  const { minX, minY, maxX, maxY } = outerBounds;
+  const inner: Point[] = [];
+  const outer: Point[] = [];
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    // Not `containsPoint`: on Hermes, a call per feature costs more than the test itself.
+    if (point.x < minX || point.x > maxX || point.y < minY || point.y > maxY) continue;
+    (containsPoint(innerBounds, point) ? inner : outer).push(point);
+  }
+  return { inner, outer };
 }
 
 /** Fills the uncovered area first, so that the marker limit is reached out of sight. */
@@ -169,16 +198,13 @@ export function placeNetworkMarkers(context: SceneContext): void {
   };
   const innerBounds = getUncoveredBounds(POI_SIZE / 2);
   const outerBounds = getViewBounds(camera, size, MARKER_MARGIN);
-  const isNearView = (point: WorldPoint): boolean => containsPoint(outerBounds, point);
-  const isInner = (point: WorldPoint): boolean => containsPoint(innerBounds, point);
-  const isOuter = (point: WorldPoint): boolean => !isInner(point);
-  const stations = context.features.stations.filter(isNearView);
-  const pois = context.pois.filter(isNearView);
+  const stations = partitionPoints(context.features.stations, innerBounds, outerBounds);
+  const pois = partitionPoints(context.pois, innerBounds, outerBounds);
 
   placeSavedAddresses(context, outerBounds);
-  placeFeatures(context, stations.filter(isInner), pois.filter(isInner));
+  placeFeatures(context, stations.inner, pois.inner);
   if (mode === 'street_metro' && overlay?.type !== 'category') {
     placeLineBadges(context, getUncoveredBounds(-POI_SIZE));
   }
-  placeFeatures(context, stations.filter(isOuter), pois.filter(isOuter));
+  placeFeatures(context, stations.outer, pois.outer);
 }

@@ -190,6 +190,16 @@ describe('places', () => {
     expect(unnamedPois.map(({ id }) => id)).toEqual([]);
   });
 
+  test.each(['versailles', 'disneyland', 'cdg-airport'])(
+    '%s shows beside its station at zoom 12',
+    (poiId) => {
+      const poi = findPoi(poiId);
+      const refIds = buildScene(poi, 12).markers.map(({ place }) => place?.refId);
+
+      expect(refIds).toEqual(expect.arrayContaining([poi.id, poi.nearestStationId]));
+    },
+  );
+
   test('points of interest are named in the language of the request', () => {
     const scene = buildScene(getPoiPlace('eiffel-tower'), 14, { language: 'fr' });
 
@@ -239,10 +249,12 @@ describe('places', () => {
 });
 
 describe('createSceneBuilder', () => {
-  test('a move of the location dot changes no other object of the scene', () => {
+  test('a step of the location dot changes no other object of the scene', () => {
     const buildSharedScene = createSceneBuilder(bundledMapData);
     const first = buildSharedScene(createSceneRequest({ userPosition: DENSEST_CENTER }));
-    const second = buildSharedScene(createSceneRequest({ userPosition: HOTEL }));
+    const second = buildSharedScene(
+      createSceneRequest({ userPosition: { ...DENSEST_CENTER, lat: DENSEST_CENTER.lat + 1e-5 } }),
+    );
 
     expect(second.polylines).toBe(first.polylines);
     expect(second.markers.filter((marker) => !first.markers.includes(marker))).toMatchObject([
