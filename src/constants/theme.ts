@@ -88,7 +88,7 @@ const darkColors: Record<ColorName, string> = {
   accent: '#0A84FF',
   accentText: '#409CFF',
   accentFill: '#0066CC',
-  accentTint: 'rgba(10, 132, 255, 0.12)',
+  accentTint: '#1E2F50',
   onSolid: '#FFFFFF',
   neutralFill: '#56566E',
   success: '#30D158',

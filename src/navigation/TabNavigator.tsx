@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -53,8 +54,9 @@ export function TabNavigator(): ReactElement {
   const isMidTrip = useIsLaunchedMidTrip();
   return (
     <Tab.Navigator
-      // react-native-maps loses its overlays on Android when its screen is detached.
-      detachInactiveScreens={false}
+      // On Android, react-native-maps reloads when its screen is detached. On iOS, the alternative
+      // is `display: none`, which deletes the native views, and the map returns without its children.
+      detachInactiveScreens={Platform.OS !== 'android'}
       backBehavior="history"
       screenOptions={{
         headerShown: false,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/common/Screen';
 import { TextButton } from '@/components/common/TextButton';
 import { ToggleRow } from '@/components/common/ToggleRow';
@@ -58,28 +58,30 @@ export function SearchScreen({ route, navigation }: RootScreenProps<'Search'>): 
         <TextButton label={t('common:actions.cancel')} onPress={goBack} />
       </View>
       <FilterChips value={filter} onChange={setFilter} />
-      <SearchResults
-        query={query}
-        filter={filter}
-        onSelect={selectResult}
-        onClearFilter={() => setFilter('all')}
-        header={
-          <>
-            {matchesFilter('station', filter) && (
-              <View style={styles.toggle}>
-                <ToggleRow
-                  title={t('common:cityCenterOnly')}
-                  value={isCityCenterOnly}
-                  onChange={setCityCenterOnly}
-                />
-              </View>
-            )}
-            {endpoint === 'origin' && query === '' && (
-              <NearestStationRow request={locationRequest} />
-            )}
-          </>
-        }
-      />
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <SearchResults
+          query={query}
+          filter={filter}
+          onSelect={selectResult}
+          onClearFilter={() => setFilter('all')}
+          header={
+            <>
+              {matchesFilter('station', filter) && (
+                <View style={styles.toggle}>
+                  <ToggleRow
+                    title={t('common:cityCenterOnly')}
+                    value={isCityCenterOnly}
+                    onChange={setCityCenterOnly}
+                  />
+                </View>
+              )}
+              {endpoint === 'origin' && query === '' && (
+                <NearestStationRow request={locationRequest} />
+              )}
+            </>
+          }
+        />
+      </KeyboardAvoidingView>
       <LocationProblemDialog request={locationRequest} />
     </Screen>
   );
@@ -94,6 +96,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  results: { flex: 1 },
   // Aligns the row's text with the section titles.
   toggle: { marginHorizontal: -10 },
 });

@@ -12,10 +12,11 @@ import {
 import { useTheme } from '@/contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
 
+/** Each fill is opaque, because Paper paints it twice on iOS. */
 const VARIANT_COLORS = {
   primary: { fill: 'accentFill', label: 'onSolid' },
   secondary: { fill: 'accentTint', label: 'accentText' },
-  neutral: { fill: 'fill', label: 'text' },
+  neutral: { fill: 'background', label: 'text' },
   danger: { fill: 'dangerFill', label: 'onSolid' },
 } satisfies Record<string, { fill: ColorName; label: ColorName }>;
 
@@ -24,7 +25,6 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,7 +33,6 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  disabled,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -42,7 +41,6 @@ export function Button({
       mode="contained"
       accessibilityLabel={label}
       onPress={() => onPress()}
-      disabled={disabled}
       buttonColor={colors[VARIANT_COLORS[variant].fill]}
       textColor={colors[VARIANT_COLORS[variant].label]}
       icon={icon && (({ color }) => <Icon name={icon} size={18} colorValue={color} />)}

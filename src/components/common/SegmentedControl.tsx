@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
-import { fontFamilies, radii, spacing } from '@/constants/theme';
+import { fontFamilies, radii } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** The labels cannot wrap, so they grow with the window's width rather than without bound. */
 const WINDOW_WIDTH_PER_FONT_POINT = 24.5;
 const LABEL_FONT_SIZE = 14;
 const SEGMENT_PADDING_IN_CHARACTERS = 3;
-const HIT_SLOP = { top: spacing.xs, bottom: spacing.xs };
 
 interface SegmentedControlProps<Value extends string> {
   segments: { value: Value; label: string }[];
@@ -35,7 +34,6 @@ export function SegmentedControl<Value extends string>({
         accessibilityLabel: segment.label,
         checkedColor: colors.onSolid,
         uncheckedColor: colors.text,
-        hitSlop: HIT_SLOP,
         labelMaxFontSizeMultiplier: maxFontSize / fontSize,
         labelStyle: [styles.label, { fontSize }],
         style: [styles.segment, { flex: segment.label.length + SEGMENT_PADDING_IN_CHARACTERS }],
@@ -45,7 +43,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { padding: spacing.xs },
+  track: { padding: 3 },
   segment: {
     minWidth: 0,
     overflow: 'hidden',
@@ -58,5 +56,10 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.pill,
   },
   // The negative margin gives the label most of Paper's fixed 16 pt padding.
-  label: { fontFamily: fontFamilies.medium, marginHorizontal: -14, maxWidth: '200%' },
+  label: {
+    fontFamily: fontFamilies.medium,
+    marginHorizontal: -14,
+    maxWidth: '200%',
+    paddingVertical: 3,
+  },
 });

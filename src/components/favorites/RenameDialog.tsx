@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Dialog } from '@/components/common/Dialog';
 import { fontFamilies, maxFontScales, radii, spacing, typography } from '@/constants/theme';
@@ -44,6 +44,10 @@ export function RenameDialog({ favorite, onClose }: RenameDialogProps): ReactEle
   }
 
   const errorMessage = getErrorMessage();
+  useEffect(() => {
+    if (errorMessage !== null) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
+
   const borderColor = errorMessage === null ? colors.accent : colors.danger;
   return (
     <Dialog
@@ -76,7 +80,7 @@ export function RenameDialog({ favorite, onClose }: RenameDialogProps): ReactEle
         style={[styles.input, { color: colors.text, borderColor }]}
       />
       {errorMessage !== null && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="dangerText">
+        <AppText role="alert" variant="detail" color="dangerText">
           {errorMessage}
         </AppText>
       )}

@@ -90,7 +90,6 @@ export function SearchList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={{
         paddingHorizontal: spacing.md,
         paddingBottom: insets.bottom + spacing.lg,
