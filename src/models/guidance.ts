@@ -37,9 +37,14 @@ export interface ServiceSpan {
   lastMinute: number;
 }
 
-/** `minute` is the typical first departure for `before_first`, and otherwise the last. */
+/**
+ * `minute` is the typical first departure for `before_first`, and otherwise the last.
+ * `no_direct_train` means that the line is running, but the ride needs a change at `stationId`.
+ */
 export type ServiceWarning =
-  { kind: 'near_last' | 'past_last' | 'before_first'; minute: number } | { kind: 'no_service' };
+  | { kind: 'near_last' | 'past_last' | 'before_first'; minute: number }
+  | { kind: 'no_direct_train'; stationId: string }
+  | { kind: 'no_service' };
 
 /** The hints for one ride. A field is null where the data has nothing to say. */
 export interface RideGuidance {

@@ -9,7 +9,8 @@ import { getPlatformAccess } from './accessibility';
 import { findExitPosition, findLinkPosition, findTransferPosition } from './boardingPosition';
 import { findNearestEntrance, findNearestExit } from './entrances';
 import { getServiceTime } from './serviceDay';
-import { findServiceSpan, findServiceWarning } from './serviceSpans';
+import { findServiceSpan } from './serviceSpans';
+import { findServiceWarning } from './serviceWarning';
 
 type Wayfinding = Pick<RideGuidance, 'entrance' | 'exit' | 'boardingPosition'>;
 
@@ -81,9 +82,11 @@ export function buildRouteGuidance(route: Route, now: Date): RouteGuidance {
     }
     const { lineId, fromStationId, toStationId } = leg;
     const serviceSpan = findServiceSpan({ stationId: fromStationId, lineId, dayType }, toStationId);
-    const serviceWarning = findServiceWarning(serviceSpan, minute);
+    const serviceWarning = findServiceWarning(leg, { dayType, minute });
     if (leg === firstRide) waitMinutes = leg.headwayMinutes / 2;
-    minute = Math.max(minute + waitMinutes, serviceSpan?.firstMinute ?? 0) + leg.minutes;
+    const departureMinute =
+      serviceWarning?.kind === 'before_first' ? serviceWarning.minute : minute + waitMinutes;
+    minute = departureMinute + leg.minutes;
     return {
       ...buildWayfinding(route, leg, legIndex),
       boardingAccess: getPlatformAccess(fromStationId, lineId),

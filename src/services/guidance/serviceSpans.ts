@@ -1,5 +1,5 @@
 /** Typical first and last trains. A gap in the middle of the day is not modelled. */
-import type { DayType, ServiceSpan, ServiceWarning } from '@/models/guidance';
+import type { DayType, ServiceSpan } from '@/models/guidance';
 import type { Station } from '@/models/transit';
 
 import { getLineServices } from './guidanceData';
@@ -20,7 +20,6 @@ interface OnwardTrip {
   stationIds: string[];
 }
 
-const NEAR_LAST_MINUTES = 30;
 const MINUTES_PER_DAY = 24 * 60;
 const MIN_NIGHT_BREAK_MINUTES = 45;
 /** Trains that end short of a terminus are listed when they extend its span by more than this. */
@@ -97,18 +96,4 @@ export function listDestinationSpans(departure: Departure): DestinationSpan[] {
 
 export function isAllNightService({ firstMinute, lastMinute }: ServiceSpan): boolean {
   return firstMinute + MINUTES_PER_DAY - lastMinute < MIN_NIGHT_BREAK_MINUTES;
-}
-
-/** `minute` is when the rider reaches the platform. */
-export function findServiceWarning(
-  span: ServiceSpan | null,
-  minute: number,
-): ServiceWarning | null {
-  if (span === null) return { kind: 'no_service' };
-  if (isAllNightService(span)) return null;
-  const { firstMinute, lastMinute } = span;
-  if (minute < firstMinute) return { kind: 'before_first', minute: firstMinute };
-  if (minute > lastMinute) return { kind: 'past_last', minute: lastMinute };
-  if (minute >= lastMinute - NEAR_LAST_MINUTES) return { kind: 'near_last', minute: lastMinute };
-  return null;
 }

@@ -115,6 +115,27 @@ describe('service warnings', () => {
     expect(hint.serviceWarning).toBeNull();
   });
 
+  test.each([
+    ['Val de Fontenay', 'Saint-Germain-en-Laye', '2026-12-12T12:00', 'Nanterre - Préfecture'],
+    ['Lognes', 'Rueil-Malmaison', '2026-12-13T12:00', 'Nanterre - Préfecture'],
+    [
+      'Saint-Michel - Notre-Dame',
+      'Avenue Henri Martin',
+      '2026-12-13T12:00',
+      'Champ de Mars - Tour Eiffel',
+    ],
+    ['Juvisy', 'Villabé', '2026-12-10T18:00', 'Corbeil-Essonnes'],
+  ])('%s to %s at %s needs a change at %s', (origin, destination, parisTime, stationName) => {
+    expect(listRideHints(origin, destination, parisTime)).toMatchObject([
+      { serviceWarning: { kind: 'no_direct_train', stationId: getStationByName(stationName).id } },
+    ]);
+  });
+
+  test('the last direct train is no warning while later ones connect', () => {
+    const [hint] = listRideHints('Juvisy', 'Villabé', '2026-12-10T16:45');
+    expect(hint.serviceWarning).toBeNull();
+  });
+
   test('a ride with no train on that day says so', () => {
     const hints = listRideHints('Saint-Lazare', 'Vernon - Giverny', '2026-12-13T12:00');
     expect(hints.at(-1).serviceWarning).toEqual({ kind: 'no_service' });
