@@ -31,6 +31,13 @@ function isVariantOf(itinerary: Itinerary, other: Itinerary): boolean {
   );
 }
 
+/** A saving of less than a minute counts only together with fewer transfers. */
+function isImprovementOn(itinerary: Itinerary, best: Itinerary): boolean {
+  const savedMinutes = best.expectedMinutes - itinerary.expectedMinutes;
+  const hasFewerTransfers = countTransfers(itinerary.legs) < countTransfers(best.legs);
+  return savedMinutes >= (hasFewerTransfers ? 0 : 1);
+}
+
 /**
  * Returns at most one alternative per reason, fastest first. `query` holds every station within
  * walking distance of each end. `best` is null when a restriction blocks the nearest stations.
@@ -43,16 +50,21 @@ export function findAlternatives(
   const alternatives: Candidate[] = [];
 
   function addIfDifferent(reason: RouteReason, itinerary: Itinerary): void {
-    const isUseful =
-      listLineIds(itinerary).length > 0 && itinerary.expectedMinutes < directWalk.expectedMinutes;
+    const hasRide = listLineIds(itinerary).length > 0;
+    // A rider who cannot make a long walk still needs a route when the best one is blocked.
+    const isOnlyRide =
+      best === null &&
+      alternatives.length === 0 &&
+      directWalk.expectedMinutes > MAX_DIRECT_WALK_MINUTES;
+    const isUseful = isOnlyRide || itinerary.expectedMinutes < directWalk.expectedMinutes;
     const isListed = [best, ...alternatives].some(
       (other) => other && isVariantOf(itinerary, other),
     );
-    if (isUseful && !isListed) alternatives.push({ ...itinerary, reason });
+    if (hasRide && isUseful && !isListed) alternatives.push({ ...itinerary, reason });
   }
 
   const fastest = findItinerary(query);
-  if (fastest !== null && fastest.expectedMinutes < (best?.expectedMinutes ?? Infinity)) {
+  if (fastest !== null && (best === null || isImprovementOn(fastest, best))) {
     addIfDifferent('other_station', fastest);
   }
 

@@ -1,4 +1,5 @@
 import type { RouteOption, RouteReason } from '@/models/route';
+import { toStationPlace } from '@/services/transit/stations';
 
 import { getLineByName, getStationByName } from '../../support/network';
 import { getPoiPlace } from '../../support/places';
@@ -50,6 +51,16 @@ describe('a different station', () => {
     expect(summarizeLegs(getOption(routes, 'other_station'))).toEqual(['walk', '6', 'walk']);
   });
 
+  it('is any station of the town for a day trip', () => {
+    const routes = listTripRoutes('La Défense', getPoiPlace('versailles'));
+    expect(summarizeLegs(getOption(routes, 'other_station'))).toEqual(['L', 'walk']);
+  });
+
+  it('is not offered to save less than a minute', () => {
+    const malesherbes = toStationPlace(getStationByName('Malesherbes', 'Le Malesherbois'));
+    expect(listTripRoutes('Gare de Lyon', malesherbes)).toHaveLength(1);
+  });
+
   it('is not a straight-line shortcut of a published link', () => {
     expect(listTripRoutes('Magenta', 'CDG Terminal 2')).toHaveLength(1);
   });
@@ -67,6 +78,13 @@ describe('an avoided line', () => {
   it('is replaced by another', () => {
     const route = findBestRoute('Châtelet', 'Gare de Lyon', { avoidedLineNames: ['14'] });
     expect(summarizeLegs(route)).toEqual(['1']);
+  });
+
+  it('leaves a route to Versailles without RER C', () => {
+    const route = findBestRoute('Saint-Lazare', getPoiPlace('versailles'), {
+      avoidedLineNames: ['C'],
+    });
+    expect(summarizeLegs(route)).toEqual(['L', 'walk']);
   });
 
   it('leads to a nearby station when it is the only line of the origin', () => {
@@ -87,6 +105,13 @@ describe('accessible stations only', () => {
   it('passes over the nearest station for an accessible one', () => {
     const route = findBestRoute(getPoiPlace('louvre'), 'Gare de Lyon', { isAccessibleOnly });
     expect(listRides(route).map((ride) => ride.lineId)).not.toContain(getLineByName('1').id);
+  });
+
+  it('offers a ride even when a long walk is faster', () => {
+    const routes = listTripRoutes(getPoiPlace('louvre'), getPoiPlace('eiffel-tower'), {
+      isAccessibleOnly,
+    });
+    expect(routes.map((route) => route.reason)).toEqual(['walk', 'other_station']);
   });
 
   it('reaches a linked station by the street, not through an inaccessible station', () => {
