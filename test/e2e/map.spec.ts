@@ -43,3 +43,17 @@ test('the attribution stays above the expanded sheet', async ({ app, page }) => 
   expect(sheet.y).toBeLessThan(150);
   expect(attribution.y + attribution.height).toBeLessThan(sheet.y);
 });
+
+test('dragging the sheet down closes it and removes the pin', async ({ app, page }) => {
+  await app.launchWith();
+  await openPlace(app, 'Bastille');
+  const sheet = await page.getByTestId('place-sheet').boundingBox();
+
+  await page.mouse.move(100, sheet.y + 40);
+  await page.mouse.down();
+  await page.mouse.move(100, sheet.y + 300, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByTestId('place-sheet')).toHaveCount(0);
+  await expect(page.getByTestId('marker-pin')).toHaveCount(0);
+});

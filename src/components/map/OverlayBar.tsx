@@ -45,7 +45,7 @@ function OverlaySummary({
   const { title, lineIds } = describeOverlay();
   return (
     <View style={styles.summary}>
-      <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.overlay}>
+      <AppText weight="semibold" numberOfLines={2} maxFontSizeMultiplier={maxFontScales.overlay}>
         {title}
       </AppText>
       {lineIds.length > 0 && <LineBadgeRow lineIds={[...new Set(lineIds)]} size="small" />}

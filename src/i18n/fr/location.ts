@@ -25,6 +25,6 @@ export const location: Translation<typeof englishLocation> = {
   outside_paris: {
     title: 'Vous semblez être hors de Paris',
     message: 'La station la plus proche est {{station}}, à {{distance}}.',
-    accept: 'Utiliser cette station',
+    accept: 'Choisir la station',
   },
 };

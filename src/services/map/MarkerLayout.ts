@@ -11,7 +11,7 @@ import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from './labelText';
 import { toMapMarker, type MarkerCandidate } from './toMapMarker';
 import type { SceneRequest } from './SceneRequest';
 
-export const MAX_MARKER_COUNT = 150;
+const MAX_MARKER_COUNT = 150;
 /** Markers are placed this far beyond the view, in points, so that a short pan reveals no gap. */
 export const MARKER_MARGIN = 120;
 

@@ -68,7 +68,7 @@ export function placePin(context: SceneContext, place: Place, category: PinCateg
 export function placeNearestStation(context: SceneContext, place: Place): HighlightPath[] {
   const feature = findStationFeature(context, findNearestStation(place).station.id);
   if (!feature) return [];
-  context.layout.placeSymbol(createStationCandidate(feature, context.request, context.level), 0);
+  context.layout.forceSymbol(createStationCandidate(feature, context.request, context.level));
   const walk = createWalkPath(place, unprojectPoint(feature));
   addPathObstacle(context, walk);
   return [walk];

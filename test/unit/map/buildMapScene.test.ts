@@ -235,6 +235,15 @@ describe('places', () => {
     ).toBeLessThan(30);
   });
 
+  test('the nearest station stays marked right beside a pin', () => {
+    const { lat, lon } = getStationPlace('Saint-Paul');
+    const selectedPlace = { ...HOTEL, lat: lat - 0.0004, lon: lon + 0.001 };
+
+    expect(
+      findMarker(buildScene(selectedPlace, 14, { selectedPlace }), 'Saint-Paul'),
+    ).toBeDefined();
+  });
+
   test('1,000 saved addresses leave room for the stations', () => {
     const favorites = Array.from({ length: 1000 }, (_, index) => ({
       ...HOTEL,
