@@ -12,6 +12,9 @@ export interface RideNote {
 
 export function formatServiceWarning(i18n: I18n, warning: ServiceWarning): string {
   if (warning.kind === 'no_service') return i18n.t('route:service.no_service');
+  if (warning.kind === 'no_direct_train') {
+    return i18n.t('route:service.no_direct_train', { station: getStation(warning.stationId).name });
+  }
   return i18n.t(`route:service.${warning.kind}`, { time: formatServiceTime(warning.minute) });
 }
 

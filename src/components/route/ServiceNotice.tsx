@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { formatServiceWarning } from '@/i18n/describeGuidance';
 import { formatLineName } from '@/i18n/format';
-import type { RouteGuidance } from '@/models/guidance';
+import type { RouteGuidance, ServiceWarning } from '@/models/guidance';
 import type { Route } from '@/models/route';
 import { getLine } from '@/services/transit/lines';
 import { getStation } from '@/services/transit/stations';
@@ -13,7 +13,11 @@ interface ServiceNoticeProps {
   guidance: RouteGuidance;
 }
 
-/** Warns of the first ride that has no train now or, failing that, of the first near its last. */
+function isBlocking({ kind }: ServiceWarning): boolean {
+  return kind !== 'near_last' && kind !== 'no_direct_train';
+}
+
+/** Shows the warning of the first ride that has no train now or, failing that, the first warning. */
 export function ServiceNotice({ route, guidance }: ServiceNoticeProps): ReactElement | null {
   const { t, i18n } = useTranslation('route');
   const rideWarnings = route.legs.flatMap((ride, legIndex) => {
@@ -23,11 +27,11 @@ export function ServiceNotice({ route, guidance }: ServiceNoticeProps): ReactEle
   if (rideWarnings.length === 0) return null;
 
   const { ride, warning } =
-    rideWarnings.find((entry) => entry.warning.kind !== 'near_last') ?? rideWarnings[0];
+    rideWarnings.find((entry) => isBlocking(entry.warning)) ?? rideWarnings[0];
   return (
     <Notice
-      icon="moon"
-      tone={warning.kind === 'near_last' ? 'warning' : 'error'}
+      icon="time"
+      tone={isBlocking(warning) ? 'error' : 'warning'}
       title={t(`service.titles.${warning.kind}`)}
       message={t('service.ride', {
         line: formatLineName(i18n, getLine(ride.lineId)),

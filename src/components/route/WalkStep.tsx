@@ -6,6 +6,7 @@ import { formatEntrance } from '@/i18n/describeGuidance';
 import { formatDistance, formatDuration } from '@/i18n/format';
 import type { Entrance } from '@/models/guidance';
 import type { TransferLeg, WalkLeg } from '@/models/route';
+import { isStreetTransfer } from '@/services/fares/tariff';
 import { Hint } from './Hint';
 import { TimelineStep } from './TimelineStep';
 
@@ -25,7 +26,9 @@ export function WalkStep({ leg, title, sentence, exit, entrance }: WalkStepProps
     if (leg.type === 'walk')
       return t('walk.summary', { distance: formatDistance(i18n, leg.distanceMeters) });
     const walk = formatDuration(i18n, leg.walkMinutes);
-    if (leg.waitMinutes === 0) return t('transfer.link', { walk });
+    if (leg.waitMinutes === 0) {
+      return t(isStreetTransfer(leg) ? 'transfer.streetLink' : 'transfer.link', { walk });
+    }
     return t('transfer.summary', { walk, wait: formatDuration(i18n, leg.waitMinutes) });
   }
 

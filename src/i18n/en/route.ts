@@ -45,6 +45,7 @@ export const route = {
   transfer: {
     summary: 'Change: {{walk}} walk, {{wait}} wait',
     link: 'Follow the signs: {{walk}} walk',
+    streetLink: 'Go on foot: {{walk}} walk',
     sentence: 'Change at {{from}}, {{walk}} walk, {{wait}} wait',
     linkSentence: 'Change from {{from}} to {{to}}, {{duration}}',
   },
@@ -76,11 +77,13 @@ export const route = {
       past_last: 'Too late for the last train',
       before_first: 'Trains haven’t started yet',
       no_service: 'No trains today',
+      no_direct_train: 'No direct train right now',
     },
     near_last: 'Last train at about {{time}}',
     past_last: 'Last train at about {{time}}',
     before_first: 'First train at about {{time}}',
     no_service: 'No train makes this ride today',
+    no_direct_train: 'At this time, change trains at {{station}}',
     ride: '{{line}} from {{station}}. {{warning}}.',
   },
   fare: {

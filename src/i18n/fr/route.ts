@@ -49,6 +49,7 @@ export const route: Translation<typeof english> = {
   transfer: {
     summary: 'Changement\u00A0: {{walk}} à pied, {{wait}} d’attente',
     link: 'Suivez les panneaux\u00A0: {{walk}} à pied',
+    streetLink: 'Continuez à pied\u00A0: {{walk}}',
     sentence: 'Changez à la station {{from}}, {{walk}} à pied, {{wait}} d’attente',
     linkSentence: 'Prenez la correspondance entre {{from}} et {{to}}, {{duration}}',
   },
@@ -76,11 +77,13 @@ export const route: Translation<typeof english> = {
       past_last: 'Trop tard pour le dernier train',
       before_first: 'Le service n’a pas commencé',
       no_service: 'Pas de train aujourd’hui',
+      no_direct_train: 'Pas de train direct en ce moment',
     },
     near_last: 'Dernier train vers {{time}}',
     past_last: 'Dernier train vers {{time}}',
     before_first: 'Premier train vers {{time}}',
     no_service: 'Aucun train ne fait ce trajet aujourd’hui',
+    no_direct_train: 'À cette heure, changez de train à {{station}}',
     ride: '{{line}} depuis {{station}}. {{warning}}.',
   },
   fare: {
