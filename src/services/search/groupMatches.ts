@@ -4,18 +4,19 @@ import type { Language } from '@/models/language';
 import type { Place } from '@/models/place';
 
 import type { ResultGroupKind, SearchablePlace } from './placeEntries';
-import type { SearchMatch } from './scoreName';
+import type { ScoredValue } from './scoreName';
 
 export interface ResultGroup {
   kind: ResultGroupKind;
   places: Place[];
 }
 
-const MAX_RESULT_COUNT = 60;
+/** Above the 75 stations of the longest line. */
+const MAX_RESULT_COUNT = 80;
 
 /** Groups the best matches by kind. Places are best first, and groups follow their best place. */
 export function groupMatches(
-  matches: SearchMatch<SearchablePlace>[],
+  matches: ScoredValue<SearchablePlace>[],
   language: Language,
 ): ResultGroup[] {
   const queue = new FlatQueue<SearchablePlace>();

@@ -6,7 +6,7 @@ import { createLazyGetter } from '@/utils/createLazyGetter';
 
 const SUGGESTION_COUNT = 20;
 
-const listStationsByTraffic = createLazyGetter(() =>
+export const listStationsByTraffic = createLazyGetter(() =>
   [...listStations()].sort((a, b) => b.dailyDepartureCount - a.dailyDepartureCount),
 );
 

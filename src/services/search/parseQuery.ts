@@ -1,3 +1,5 @@
+import type { TransitMode } from '@/models/transit';
+
 import { joinTokens } from './searchIndex';
 import { isStopWord, type Token, tokenizeText } from './tokenizeText';
 
@@ -22,12 +24,18 @@ export interface Query {
   joinedText: string;
 }
 
-/** Qualify every station. "metro", "rer" and "tram" qualify the stations of that mode. */
-export const STATION_QUALIFIERS = 'station gare train stop arret line ligne';
+/** Qualify every station. */
+export const STATION_QUALIFIERS = ['station', 'gare', 'train', 'stop', 'arret', 'line', 'ligne'];
 
-const QUALIFIERS = new Set(
-  `${STATION_QUALIFIERS} metro subway rer tram tramway transilien`.split(' '),
-);
+export const QUALIFIERS_BY_MODE: Record<TransitMode, string[]> = {
+  metro: ['metro', 'subway'],
+  rer: ['rer'],
+  train: ['transilien'],
+  tram: ['tram', 'tramway'],
+  shuttle: ['shuttle', 'navette'],
+};
+
+const QUALIFIERS = new Set([...STATION_QUALIFIERS, ...Object.values(QUALIFIERS_BY_MODE).flat()]);
 
 /** Bound the work on pasted text. No name comes near either limit. */
 const MAX_QUERY_LENGTH = 200;
@@ -38,11 +46,14 @@ const MIN_SELECTIVE_WORD_LENGTH = 3;
 
 /** "C.D.G." */
 const DOTTED_INITIALS = /\b[a-z](?:\.[a-z]){2,}\b/gi;
+/** "M° Bastille" */
+const METRO_SYMBOL = /\bm[°º]|Ⓜ/gi;
 
 export function tokenizeQuery(text: string): Token[] {
   const cleanText = text
     .trim()
     .slice(0, MAX_QUERY_LENGTH)
+    .replace(METRO_SYMBOL, 'metro ')
     .replace(DOTTED_INITIALS, (initials) => initials.replace(/\./g, ''));
   return tokenizeText(cleanText).slice(0, MAX_QUERY_WORD_COUNT);
 }

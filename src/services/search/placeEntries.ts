@@ -2,7 +2,7 @@
 import type { Language } from '@/models/language';
 import type { Place, RecentSearch, SavedPlace } from '@/models/place';
 import type { PointOfInterest } from '@/models/poi';
-import type { Station, TransitMode } from '@/models/transit';
+import type { Station } from '@/models/transit';
 import { toAddressPlace } from '@/services/places/addressPlace';
 import { findPlaceStation } from '@/services/places/placeReference';
 import { toPoiPlace } from '@/services/pois/pois';
@@ -11,7 +11,7 @@ import { toStationPlace } from '@/services/transit/stations';
 
 import stationAliases from '../../../content/search/stationAliases.json';
 
-import { STATION_QUALIFIERS } from './parseQuery';
+import { QUALIFIERS_BY_MODE, STATION_QUALIFIERS } from './parseQuery';
 import type { EntryName, SearchEntry } from './searchIndex';
 
 export type ResultGroupKind = 'favorite' | 'recent' | 'station' | 'poi';
@@ -28,14 +28,6 @@ export type PlaceEntries = Generator<SearchEntry<SearchablePlace>>;
 
 const NAME_PRIORITIES = { favorite: 3, station: 2, poi: 1, alias: 0.5 };
 
-const QUALIFIERS_BY_MODE: Record<TransitMode, string> = {
-  metro: 'metro subway',
-  rer: 'rer',
-  train: 'transilien',
-  tram: 'tram tramway',
-  shuttle: 'shuttle navette',
-};
-
 /** A station with this many departures a day, or a sight of this rank, has popularity 0.5. */
 const MEDIUM_DEPARTURE_COUNT = 700;
 const MEDIUM_POI_RANK = 100;
@@ -48,18 +40,22 @@ function toNames(texts: string[], priority: number): EntryName[] {
   return [...new Set(texts)].map((text) => ({ text, priority }));
 }
 
+export function toSearchableStation(station: Station): SearchablePlace {
+  return {
+    groupKind: 'station',
+    placeKind: 'station',
+    isOuterStation: !station.isCityCenter,
+    getPlace: () => toStationPlace(station),
+  };
+}
+
 export function* generateStationEntries(stations: readonly Station[]): PlaceEntries {
   const aliasesById = new Map(stationAliases.map((row) => [row.id, row]));
   for (const station of stations) {
     const { aliases = [], formerNames = [] } = aliasesById.get(station.id) ?? {};
     const departureCount = station.dailyDepartureCount;
     yield {
-      value: {
-        groupKind: 'station',
-        placeKind: 'station',
-        isOuterStation: !station.isCityCenter,
-        getPlace: () => toStationPlace(station),
-      },
+      value: toSearchableStation(station),
       names: [
         ...toNames([station.name], NAME_PRIORITIES.station),
         ...toNames([...station.aliases, ...aliases], NAME_PRIORITIES.alias),
@@ -72,8 +68,8 @@ export function* generateStationEntries(stations: readonly Station[]): PlaceEntr
       ],
       context: [
         station.locality,
-        STATION_QUALIFIERS,
-        ...station.modes.map((mode) => QUALIFIERS_BY_MODE[mode]),
+        ...STATION_QUALIFIERS,
+        ...station.modes.flatMap((mode) => QUALIFIERS_BY_MODE[mode]),
         ...station.lineIds.map((lineId) => getLine(lineId).shortName),
       ].join(' '),
       popularity: departureCount / (departureCount + MEDIUM_DEPARTURE_COUNT),

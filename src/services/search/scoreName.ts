@@ -3,9 +3,12 @@ import { type MatchesByName, matchTokenInName, type TokenMatch } from './matchTo
 import type { Query, QueryWord, WordRole } from './parseQuery';
 import type { IndexedName } from './searchIndex';
 
-export interface SearchMatch<Value> {
+export interface ScoredValue<Value> {
   value: Value;
   score: number;
+}
+
+export interface SearchMatch<Value> extends ScoredValue<Value> {
   /** Typos, or the equivalent of an ignored keyword. */
   errorCount: number;
   /** The words of the query that the name itself lacks. */
@@ -28,6 +31,9 @@ const CONTEXT_WORD_COST = 1;
 const CONTEXT_PREFIX_COST = 5.5;
 const IGNORED_WORD_COSTS: Record<WordRole, number> = { filler: 1.2, qualifier: 6, keyword: 8 };
 const IGNORED_KEYWORD_ERROR_COUNT = 2;
+
+/** A house number, or a postcode outside Paris. */
+const ADDRESS_NUMBER = /^(?!75\d{3})\d/;
 
 function getMatchCost({ cost, isWholeWord, typoCount }: TokenMatch): number {
   return cost + (isWholeWord ? 0 : PREFIX_COST) + typoCount * TYPO_COST;
@@ -57,8 +63,9 @@ function getContextCost(
 
 /**
  * Assigns each query word to different words of `name`. `matchesByWord[i]` holds the matches of
- * `query.words[i]` if it is selective. Returns null when a keyword has no match, unless it is the
- * only extra word beside a complete name ("hotel bastille") and is not a house number.
+ * `query.words[i]` if it is selective. Returns null when a keyword has no match, unless the name is
+ * complete and the query is not an address. One extra keyword is allowed ("hotel bastille"), or
+ * several when the query starts with the name, as a sign with a subtitle does.
  */
 export function scoreName<Value>(
   name: IndexedName<Value>,
@@ -71,6 +78,7 @@ export function scoreName<Value>(
   let typoCount = 0;
   let missingWordCount = 0;
   let hasIgnoredKeyword = false;
+  let startsWithName = false;
 
   for (let index = 0; index < query.words.length; index++) {
     const word = query.words[index];
@@ -92,9 +100,10 @@ export function scoreName<Value>(
       score -= contextCost;
       continue;
     }
-    if (word.role === 'keyword') {
-      if (hasIgnoredKeyword || /^\d/.test(word.text)) return null;
+    if (word.role === 'keyword' && !startsWithName) {
+      if (hasIgnoredKeyword || ADDRESS_NUMBER.test(word.text)) return null;
       hasIgnoredKeyword = true;
+      startsWithName = (name.keywordMask & ~wholeWordMask) === 0;
     }
     score -= IGNORED_WORD_COSTS[word.role];
   }

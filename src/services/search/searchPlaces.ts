@@ -5,6 +5,7 @@ import { listStations } from '@/services/transit/stations';
 import { runInSlices, yieldToEventLoop } from '@/utils/runInSlices';
 
 import { groupMatches, type ResultGroup } from './groupMatches';
+import { matchLine } from './matchLine';
 import {
   generateFavoriteEntries,
   generatePoiEntries,
@@ -13,6 +14,7 @@ import {
   type PlaceEntries,
   type SearchablePlace,
 } from './placeEntries';
+import type { ScoredValue } from './scoreName';
 import { createSearchIndex, type SearchIndex } from './searchIndex';
 import { searchIndexes } from './searchIndexes';
 
@@ -56,12 +58,22 @@ function getIndex<Item>(
   return index;
 }
 
-/** Lazy, so that each data file loads in its own slice. */
-function* generateIndexes({ favorites, recentSearches }: UserPlaces): Generator<PlaceIndex> {
-  yield getIndex(listStations(), generateStationEntries);
-  yield getIndex(listPois(), generatePoiEntries);
+function* generateUserIndexes({ favorites, recentSearches }: UserPlaces): Generator<PlaceIndex> {
   if (favorites) yield getIndex(favorites, generateFavoriteEntries);
   if (recentSearches) yield getIndex(recentSearches, generateRecentEntries);
+}
+
+/** Lazy, so that each data file loads in its own slice. */
+function* generateIndexes(userPlaces: UserPlaces): Generator<PlaceIndex> {
+  yield getIndex(listStations(), generateStationEntries);
+  yield getIndex(listPois(), generatePoiEntries);
+  yield* generateUserIndexes(userPlaces);
+}
+
+function listMatches(query: string, userPlaces: UserPlaces): ScoredValue<SearchablePlace>[] {
+  const lineMatches = matchLine(query);
+  if (lineMatches.length === 0) return searchIndexes([...generateIndexes(userPlaces)], query);
+  return [...lineMatches, ...searchIndexes([...generateUserIndexes(userPlaces)], query)];
 }
 
 /** Builds the indexes in slices under a frame each. Otherwise the first search builds them. */
@@ -75,11 +87,10 @@ export async function prepareSearch(userPlaces: UserPlaces = {}): Promise<void> 
 /** Searches the stations, the points of interest and the user's places, all on the device. */
 export function searchPlaces(query: string, options: PlaceSearchOptions): PlaceSearchResults {
   const { language, filter = 'all', isCityCenterOnly } = options;
-  const indexes = [...generateIndexes(options)];
   // Filters apply after matching, so that a hidden exact match is not replaced by misspellings.
   const visibleMatches = [];
   let hiddenStationCount = 0;
-  for (const match of searchIndexes(indexes, query)) {
+  for (const match of listMatches(query, options)) {
     const { placeKind, groupKind, isOuterStation } = match.value;
     if (!matchesFilter(placeKind, filter)) continue;
     if (!isCityCenterOnly || !isOuterStation) visibleMatches.push(match);

@@ -5,6 +5,7 @@ import { type PlaceSearchOptions, searchPlaces } from '@/services/search/searchP
 import { findStation, getStation, listStations } from '@/services/transit/stations';
 
 import stationAliases from '../../../content/search/stationAliases.json';
+import { getLineByName } from '../../support/network';
 
 function listResults(query: string, options: Partial<PlaceSearchOptions> = {}) {
   const { groups } = searchPlaces(query, { language: 'en', ...options });
@@ -90,6 +91,13 @@ const STATION_CASES = {
     'chatelet rer b': 'Châtelet - Les Halles',
     'montigny ligne r': 'Montigny-sur-Loing',
     'hotel oberkampf': 'Oberkampf',
+    'M° Bastille': 'Bastille',
+  },
+  'names on signs': {
+    'Aéroport Charles de Gaulle 2 TGV': 'Aéroport CDG 2 (Terminal 2)',
+    'place monge jardin des plantes': 'Place Monge',
+    'Porte Dauphine (Maréchal de Lattre de Tassigny)': 'Porte Dauphine',
+    'jules joffrin mairie du XVIIIe': 'Jules Joffrin',
   },
 };
 
@@ -110,6 +118,11 @@ describe('points of interest', () => {
     ['CDG', 'cdg-airport'],
     ['C.D.G.', 'cdg-airport'],
     ['BNF', 'bnf'],
+    ['cdg t1', 'cdg-terminal-1'],
+    ['cdg t3', 'cdg-terminal-3'],
+    ['terminal 2f', 'cdg-airport'],
+    ['st chapelle', 'sainte-chapelle'],
+    ['Musée du Louvre, 75001 Paris', 'louvre'],
   ])('%j gives %s first', (query, refId) => {
     expect(listResults(query)[0]).toMatchObject({ kind: 'poi', refId });
   });
@@ -131,6 +144,37 @@ describe('points of interest', () => {
       [name, fr.name].filter((query) => listResults(query, { filter: 'poi' })[0]?.refId !== id),
     );
     expect(misses).toEqual([]);
+  });
+});
+
+describe('lines', () => {
+  it.each([
+    ['rer b', 'B'],
+    ['RER-C', 'C'],
+    ['line 1', '1'],
+    ['métro ligne 14', '14'],
+    ['M4', '4'],
+    ['7 bis', '7bis'],
+    ['t3a', 'T3a'],
+    ['tram 2', 'T2'],
+    ['train j', 'J'],
+    ['orlyval', 'Orlyval'],
+  ])('%j lists every station of line %s, and nothing else', (query, shortName) => {
+    const stationIds = new Set(getLineByName(shortName).stationSequence.flat());
+    expect(new Set(listResults(query).map((place) => place.refId))).toEqual(stationIds);
+  });
+
+  it('lists the stations in the order of the line', () => {
+    expect(listLabels('3bis')).toEqual([
+      'Porte des Lilas',
+      'Saint-Fargeau',
+      'Pelleport',
+      'Gambetta',
+    ]);
+  });
+
+  it('lists the busiest stations for a mode alone', () => {
+    expect(listLabels('metro').slice(0, 2)).toEqual(['Châtelet', 'République']);
   });
 });
 
@@ -174,12 +218,16 @@ describe('ranking', () => {
     expect(listLabels('montmartre')).not.toContain('Grands Boulevards');
   });
 
-  it.each(['rue de paris', "5 place d'Italie", '10 rue de rivoli'])(
-    'lists nothing above the addresses for %j',
-    (query) => {
-      expect(listLabels(query)).toEqual([]);
-    },
-  );
+  it.each([
+    'rue de paris',
+    "5 place d'Italie",
+    '10 rue de rivoli',
+    'avenue foch 50',
+    'avenue foch 92420',
+    'rue de la république montreuil',
+  ])('lists nothing above the addresses for %j', (query) => {
+    expect(listLabels(query)).toEqual([]);
+  });
 
   it('lists no misspelling beside an exact match', () => {
     expect(listLabels('bercy', { filter: 'station' })).toEqual(['Bercy']);
