@@ -57,8 +57,9 @@ const accessCorrectionsSchema = z.array(
 );
 
 const entranceNamesSchema = z.strictObject({
-  placeholders: z.array(textField),
-  abbreviations: z.record(z.string().regex(/^[a-z]+\.?$/), textField),
+  /** Placeholders, and gates that open at night only. */
+  hiddenNames: z.array(textField),
+  abbreviations: z.record(z.string().regex(/^\p{Ll}+\.?$/u), textField),
 });
 
 const faresSchema = z.strictObject({

@@ -11,8 +11,8 @@ type NameRules = GuidanceContent['entranceNames'];
 const COORDINATE_DECIMALS = 5;
 
 /** Spells out abbreviations, which visitors and screen readers do not know. */
-function formatEntranceName(feedName: string, { placeholders, abbreviations }: NameRules): string {
-  if (placeholders.includes(feedName)) return '';
+function formatEntranceName(feedName: string, { hiddenNames, abbreviations }: NameRules): string {
+  if (hiddenNames.includes(feedName)) return '';
   return feedName
     .replace(/(?<=\p{Ll}\.)(?=\p{L})/gu, ' ')
     .replace(/\p{L}+\.?/gu, (word) => {

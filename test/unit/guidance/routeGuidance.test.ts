@@ -38,6 +38,18 @@ describe('exits and entrances', () => {
     expect(listRideHints('Cambronne', destination)[0].exit).toMatchObject(expectedExit);
   });
 
+  test.each([
+    ['Châtelet', 'orly-airport', 'Orly 1-2-3'],
+    ['Invalides', 'orsay', "Rue de la Légion d'Honneur (Esplanade musée)"],
+    ['Ternes', 'parc-monceau', 'Place de la République-Dominicaine'],
+  ])('from %s, the exit for %s is %s', (origin, poiId, name) => {
+    expect(listRideHints(origin, getPoiPlace(poiId))[0].exit).toMatchObject({ name });
+  });
+
+  test('a night gate is not named', () => {
+    expect(listRideHints('Boulainvilliers', getPoiPlace('bois-de-boulogne'))[0].exit).toBeNull();
+  });
+
   test('a nearer exit-only stairway is not offered as an entrance', () => {
     const [{ entrance }] = listRideHints(NORTH_OF_BIR_HAKEIM, 'Cambronne');
     expect(entrance).toMatchObject({ number: 1, name: 'Rue Nélaton' });
