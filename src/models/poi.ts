@@ -11,6 +11,7 @@ export const POI_CATEGORIES = [
   'venue',
   'stadium',
   'transport',
+  'airport',
   'day_trip',
 ] as const;
 

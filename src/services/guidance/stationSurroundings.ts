@@ -2,7 +2,7 @@ import type { PointOfInterest } from '@/models/poi';
 import type { Line, Station } from '@/models/transit';
 import { listIndoorLinkedStationIds } from '@/services/fares/tariff';
 import { computeDistanceMeters, computeWalkMinutes } from '@/services/geo/distance';
-import { listPois } from '@/services/pois/pois';
+import { listSights } from '@/services/pois/pois';
 import { listLines } from '@/services/transit/lines';
 import { getStation } from '@/services/transit/stations';
 
@@ -16,8 +16,7 @@ const MAX_SIGHT_COUNT = 5;
 
 /** Returns the best-known sights within a short walk, nearest first. */
 export function listNearbySights(station: Station): NearbySight[] {
-  return listPois()
-    .filter((poi) => poi.category !== 'transport')
+  return listSights()
     .map((poi) => ({ poi, walkMinutes: computeWalkMinutes(computeDistanceMeters(station, poi)) }))
     .filter((sight) => sight.walkMinutes <= MAX_SIGHT_WALK_MINUTES)
     .slice(0, MAX_SIGHT_COUNT)

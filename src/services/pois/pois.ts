@@ -8,6 +8,11 @@ export const listPois = createLazyGetter(
   () => require('@assets/data/pois.json') as readonly PointOfInterest[],
 );
 
+/** Returns the points of interest other than stations and airports, in ascending `rank` order. */
+export const listSights = createLazyGetter((): readonly PointOfInterest[] =>
+  listPois().filter(({ category }) => category !== 'transport' && category !== 'airport'),
+);
+
 const getPoisById = createLazyGetter(() => new Map(listPois().map((poi) => [poi.id, poi])));
 
 /** Returns undefined when `poiId` is absent from the bundled data, as a stored id may be. */

@@ -1,6 +1,6 @@
 import type { Language } from '@/models/language';
 import type { Place } from '@/models/place';
-import { listPois, toPoiPlace } from '@/services/pois/pois';
+import { listSights, toPoiPlace } from '@/services/pois/pois';
 import { listStations, toStationPlace } from '@/services/transit/stations';
 import { createLazyGetter } from '@/utils/createLazyGetter';
 
@@ -18,8 +18,7 @@ export function listBusiestStations(isCityCenterOnly: boolean): Place[] {
 }
 
 export function listTopSights(language: Language): Place[] {
-  return listPois()
-    .filter((poi) => poi.category !== 'transport')
+  return listSights()
     .slice(0, SUGGESTION_COUNT)
     .map((poi) => toPoiPlace(poi, language));
 }
