@@ -34,7 +34,7 @@ export function getCameraBounds(regionBox: Box): Box {
   return padBox(regionBox, 2 ** -MAX_REGION_ZOOM);
 }
 
-function listTilesInBox(box: Box, z: number): TileAddress[] {
+export function listTilesInBox(box: Box, z: number): TileAddress[] {
   const tiles: TileAddress[] = [];
   for (let x = Math.floor(box.minX * 2 ** z); x < box.maxX * 2 ** z; x += 1) {
     for (let y = Math.floor(box.minY * 2 ** z); y < box.maxY * 2 ** z; y += 1) {

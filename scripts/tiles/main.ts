@@ -39,11 +39,15 @@ runCommand(async () => {
   if (!values.mbtiles || !values.populations) throw new Error(USAGE);
 
   const inputs = await readMapInputs(values.mbtiles, values.populations, values.corrections);
+  const zooms = Array.from(
+    { length: MAX_OFFLINE_ZOOM - MIN_ZOOM + 1 },
+    (_, index) => MIN_ZOOM + index,
+  );
+  const pyramid = zooms.flatMap((zoom) => listOutputTiles(zoom, inputs));
   const renderedZooms: RenderedZoom[] = [];
-  for (let zoom = MIN_ZOOM; zoom <= MAX_OFFLINE_ZOOM; zoom += 1) {
-    const addresses = listOutputTiles(zoom, inputs);
-    console.log(`zoom ${zoom}: rendering ${addresses.length} tiles`);
-    renderedZooms.push(await renderZoom(inputs, zoom, addresses));
+  for (const zoom of zooms) {
+    console.log(`rendering zoom ${zoom}`);
+    renderedZooms.push(await renderZoom(inputs, zoom, pyramid));
   }
 
   for (const scheme of ['light', 'dark'] as const) {

@@ -24,13 +24,14 @@ export interface RenderedZoom {
 /** Up to this zoom, tiles are few enough to be antialiased everywhere. */
 const MAX_OVERVIEW_ZOOM = 10;
 
-/** Renders `addresses`, all of one `zoom`, in both themes and with the same labels. */
+/** Renders the tiles of `pyramid` at `zoom`, in both themes and with the same labels. */
 export async function renderZoom(
   inputs: MapInputs,
   zoom: number,
-  addresses: readonly TileAddress[],
+  pyramid: readonly TileAddress[],
 ): Promise<RenderedZoom> {
-  const { layout, placeBoxes } = layOutLabels(inputs, zoom, addresses);
+  const { layout, placeBoxes } = layOutLabels(inputs, zoom, pyramid);
+  const addresses = pyramid.filter(({ z }) => z === zoom);
 
   async function renderTheme(colors: TileColors): Promise<RenderedTile[]> {
     const encodeTile = createTileEncoder(colors);

@@ -3,7 +3,14 @@ import RBush from 'rbush';
 import { TILE_SIZE_POINTS } from '@/services/geo/mercator';
 import type { TileAddress } from '@/services/tiles/tileArchive';
 
-import { computeDistance, createCenteredBox, padBox, type Box, type Point } from '../geometry';
+import {
+  computeBox,
+  computeDistance,
+  createCenteredBox,
+  padBox,
+  type Box,
+  type Point,
+} from '../geometry';
 import type { OverlayIndex } from './overlayIndex';
 import type { GlyphOutline, TextStyle } from './typesetText';
 
@@ -44,15 +51,13 @@ const COVERED_LABEL_COST = 10;
 const CONTESTED_LABEL_COST = 3;
 /** The side of a glyph's collision box, in em. */
 const GLYPH_BOX_SIZE = 0.86;
+/** How far a glyph and its halo extend from its center, in em. */
+const GLYPH_REACH = 0.7;
 /** Puts about two labels of a long street on a phone's screen. */
 const DEFAULT_REPEAT_DISTANCE = 240;
 
 function getGlyphBox(point: Point, { fontSize }: TextStyle): Box {
   return createCenteredBox(point, fontSize * GLYPH_BOX_SIZE);
-}
-
-function computeTileId(x: number, y: number): number {
-  return x * 2 ** 16 + y;
 }
 
 /**
@@ -62,14 +67,11 @@ function computeTileId(x: number, y: number): number {
 export class LabelLayout {
   private readonly glyphIndex = new RBush<PlacedGlyph>();
   private readonly centersByName = new Map<string, Point[]>();
-  private readonly tileIds: Set<number>;
 
   constructor(
-    tiles: readonly TileAddress[],
     private readonly overlayIndex: OverlayIndex,
-  ) {
-    this.tileIds = new Set(tiles.map(({ x, y }) => computeTileId(x, y)));
-  }
+    private readonly crossesEdge: (box: Box) => boolean,
+  ) {}
 
   /** Places the best candidate, then each next best that still fits. Returns all their glyphs. */
   placeLabels(request: LabelRequest): PlacedGlyph[] {
@@ -78,6 +80,7 @@ export class LabelLayout {
     const options = candidates.flatMap(({ center, cost, positionGlyphs }) => {
       const positions = this.isBlocked(center, request) ? null : positionGlyphs();
       if (!positions || positions.some((position) => this.isBlocked(position, request))) return [];
+      if (this.crossesEdge(padBox(computeBox(positions), style.fontSize * GLYPH_REACH))) return [];
       const coveredCount = positions.filter((position) => this.isCovered(position, style)).length;
       const coveredFraction = coveredCount / positions.length;
       if (coveredFraction > maxCoveredFraction) return [];
@@ -116,16 +119,6 @@ export class LabelLayout {
   }
 
   private isBlocked(point: Point, { style, padding }: LabelRequest): boolean {
-    return (
-      this.glyphIndex.collides(padBox(getGlyphBox(point, style), padding)) ||
-      !this.isRendered(createCenteredBox(point, 2 * style.fontSize))
-    );
-  }
-
-  private isRendered({ minX, minY, maxX, maxY }: Box): boolean {
-    const toIndex = (value: number): number => Math.floor(value / TILE_SIZE_POINTS);
-    return [minX, maxX].every((x) =>
-      [minY, maxY].every((y) => this.tileIds.has(computeTileId(toIndex(x), toIndex(y)))),
-    );
+    return this.glyphIndex.collides(padBox(getGlyphBox(point, style), padding));
   }
 }

@@ -3,6 +3,7 @@ import type { TileAddress } from '@/services/tiles/tileArchive';
 
 import { computeBox, measureLine, padBox, scalePoint, type Box } from '../geometry';
 import { DETAIL_ZOOM } from '../VectorSource';
+import { createEdgeTest } from './createEdgeTest';
 import { LabelLayout } from './LabelLayout';
 import { LABEL_RULES, type LineRule, type PointRule } from './labelRules';
 import { listLineCandidates } from './lineCandidates';
@@ -82,9 +83,9 @@ function placeLineLabels(lines: readonly NamedLine[], rule: LineRule, pass: Layo
 export function layOutLabels(
   { points, lines, overlay }: LabelInputs,
   zoom: number,
-  tiles: readonly TileAddress[],
+  pyramid: readonly TileAddress[],
 ): { layout: LabelLayout; placeBoxes: Box[] } {
-  const layout = new LabelLayout(tiles, indexOverlay(overlay, zoom));
+  const layout = new LabelLayout(indexOverlay(overlay, zoom), createEdgeTest(pyramid, zoom));
   const placeBoxes: Box[] = [];
   for (const rule of LABEL_RULES) {
     const fontSize = rule.fontSizes[zoom];

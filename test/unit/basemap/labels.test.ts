@@ -1,6 +1,8 @@
 import { unprojectPoint } from '@/services/geo/mercator';
 
-import { computeDistance } from '../../../scripts/tiles/geometry';
+import { getParentTile } from '../../../scripts/tiles/coverage';
+import { computeDistance, createCenteredBox } from '../../../scripts/tiles/geometry';
+import { createEdgeTest } from '../../../scripts/tiles/labels/createEdgeTest';
 import { layOutLabels } from '../../../scripts/tiles/labels/layOutLabels';
 import type { NamedLine } from '../../../scripts/tiles/labels/namedLines';
 import { listNameVariants } from '../../../scripts/tiles/labels/nameVariants';
@@ -81,4 +83,14 @@ test('a name stays whole inside the coverage when its street leaves it', () => {
 test('the two carriageways of a street share one label', () => {
   const carriageways = [100, 115].map((y) => createStreet([20, y], [230, y]));
   expect(listGlyphs(carriageways)).toHaveLength(NAME.length);
+});
+
+test.each([
+  ['under the only child', 64, false],
+  ['beside the only child', 192, false],
+  ['half under the only child', 128, true],
+])('a label of a parent tile that lies %s (x = %d) crosses an edge: %p', (_, x, expectedResult) => {
+  const parent = getParentTile(WEST_TILE);
+  const box = createCenteredBox({ x: ORIGIN.x / 2 + x, y: ORIGIN.y / 2 + 64 }, 40, 10);
+  expect(createEdgeTest([parent, WEST_TILE], parent.z)(box)).toBe(expectedResult);
 });
