@@ -4,6 +4,12 @@ import type { LocationSource } from '@/services/location/LocationSource';
 import { FakeConnectivitySource } from '../test/fakes/fakeConnectivitySource';
 import { FakeLocationSource } from '../test/fakes/fakeLocationSource';
 import { createFakeAddressSearch, FAKE_ADDRESS_SEARCH_MODES } from './fakeAddressSearch';
+import {
+  CrashingStreetMap,
+  createFullStorage,
+  createReadOnlyConnection,
+  fillTileCache,
+} from './simulatedStates';
 
 const POSITIONS = {
   bastille: { lat: 48.8531, lon: 2.3691 },
@@ -27,7 +33,9 @@ export const SIMULATION_CHOICES = {
     'services_off',
   ],
   clock: ['real', 'afternoon', 'night'],
-  database: ['real', 'unavailable'],
+  database: ['real', 'unavailable', 'write_failure'],
+  tileStorage: ['real', 'disk_full', 'filled_cache'],
+  streetMap: ['real', 'crash'],
 } as const;
 
 export type Simulation = {
@@ -40,6 +48,8 @@ export const useSimulation = create<Simulation>(() => ({
   location: 'real',
   clock: 'real',
   database: 'real',
+  tileStorage: 'real',
+  streetMap: 'real',
 }));
 
 function createLocationSource(choice: Exclude<Simulation['location'], 'real'>): LocationSource {
@@ -52,7 +62,8 @@ function createLocationSource(choice: Exclude<Simulation['location'], 'real'>): 
 
 /** Returns `realServices` with a fake in place of each service that `simulation` selects. */
 export function applySimulation(realServices: AppServices, simulation: Simulation): AppServices {
-  const { connection, addressSearch, location, clock, database } = simulation;
+  const { connection, addressSearch, location, clock, database, tileStorage, streetMap } =
+    simulation;
   const services = { ...realServices };
   if (connection === 'offline') {
     const source = new FakeConnectivitySource();
@@ -68,6 +79,14 @@ export function applySimulation(realServices: AppServices, simulation: Simulatio
   if (clock !== 'real') services.getCurrentTime = () => new Date(CLOCK_TIMES[clock]);
   if (database === 'unavailable') {
     services.openDatabase = () => Promise.reject(new Error('simulated database failure'));
+  } else if (database === 'write_failure') {
+    services.openDatabase = () => realServices.openDatabase().then(createReadOnlyConnection);
   }
+  if (tileStorage === 'disk_full') {
+    services.tiles = { ...services.tiles, storage: createFullStorage(services.tiles.storage) };
+  } else if (tileStorage === 'filled_cache') {
+    void fillTileCache(services.tiles.storage);
+  }
+  if (streetMap === 'crash') services.StreetMap = CrashingStreetMap;
   return services;
 }

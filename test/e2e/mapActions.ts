@@ -2,19 +2,30 @@ import { expect, type Page } from '@playwright/test';
 
 import type { PreviewApp } from './previewApp';
 
-const IDLE_FRAME_COUNT = 20;
+const STILL_FRAME_COUNT = 20;
+/** On a busy machine Chromium may grant no idle period at all. */
+const IDLE_TIMEOUT_MS = 100;
+const SETTLE_TIMEOUT_MS = 60_000;
 
-/** Resolves once the page has gone IDLE_FRAME_COUNT idle periods without a DOM change. */
+/** Resolves once the page has gone STILL_FRAME_COUNT idle frames without a DOM change. */
 export async function waitForStillMap(page: Page) {
-  await page.evaluate(async (requiredCount) => {
-    let idleCount = 0;
-    const observer = new MutationObserver(() => (idleCount = 0));
-    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-    while (idleCount++ < requiredCount) {
-      await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
-    }
-    observer.disconnect();
-  }, IDLE_FRAME_COUNT);
+  await page.evaluate(
+    async ([requiredFrameCount, idleTimeoutMs, settleTimeoutMs]) => {
+      const deadline = performance.now() + settleTimeoutMs;
+      let frameCount = 0;
+      const observer = new MutationObserver(() => (frameCount = 0));
+      observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+      while (frameCount++ < requiredFrameCount) {
+        if (performance.now() > deadline) {
+          throw new Error(`the DOM was still changing after ${settleTimeoutMs} ms`);
+        }
+        await new Promise(requestAnimationFrame);
+        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: idleTimeoutMs }));
+      }
+      observer.disconnect();
+    },
+    [STILL_FRAME_COUNT, IDLE_TIMEOUT_MS, SETTLE_TIMEOUT_MS],
+  );
 }
 
 /** Searches for `query` and opens the Place Sheet of the first result that matches `name`. */

@@ -19,10 +19,14 @@ export class PreviewApp {
     return this.i18n.t(key as never, values);
   }
 
-  /** A second call is a restart: the database is kept. */
-  async launchWith(simulation: Partial<Simulation> = {}) {
+  async loadPage(simulation: Partial<Simulation>) {
     const parameters = new URLSearchParams({ menu: 'hidden', clock: 'afternoon', ...simulation });
     await this.page.goto(`/?${parameters}`);
+  }
+
+  /** A second call is a restart: the database is kept. */
+  async launchWith(simulation: Partial<Simulation> = {}) {
+    await this.loadPage(simulation);
     await this.page.getByRole('tablist').waitFor();
   }
 

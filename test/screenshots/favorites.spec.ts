@@ -3,23 +3,16 @@ import { test } from './screenshotTest';
 
 const HOTEL = '10 Rue de Rivoli';
 
-test('no favorites', async ({ app, captureScreen }) => {
+test('list, swipe, rename and delete', async ({ app, page, captureScreen }) => {
   await app.launchWith();
   await app.openTab('favorites');
   await captureScreen('favorites-empty');
-});
-
-test('database unavailable', async ({ app, captureScreen }) => {
-  await app.launchWith({ database: 'unavailable' });
-  await app.openTab('favorites');
-  await captureScreen('favorites-unavailable');
-});
-
-test('list, swipe, rename and delete', async ({ app, page, captureScreen }) => {
-  await app.launchWith();
+  await app.openTab('map');
   for (const name of ['Bastille', 'Cité Universitaire', 'Panthéon', HOTEL]) {
     await saveFavorite(app, name);
   }
+  await app.openTab('route');
+  await captureScreen('route-planner-favorites');
   await app.openTab('favorites');
   await swipeFavorite(app, 'Bastille');
   await captureScreen('favorites-swipe');

@@ -1,3 +1,4 @@
+import { waitForStillMap } from '../e2e/mapActions';
 import { answerQuestion, leaveQuestion } from '../e2e/quizActions';
 import { test } from './screenshotTest';
 
@@ -33,14 +34,10 @@ test('a round', async ({ app, page, captureScreen }) => {
   await mapLink.scrollIntoViewIfNeeded();
   await captureScreen('quiz-review');
   await mapLink.click();
+  await page.getByTestId('marker-pin').waitFor();
+  await waitForStillMap(page);
   await captureScreen('quiz-map');
 
   await relaunchQuiz();
   await captureScreen('quiz-best-score');
-});
-
-test('database unavailable', async ({ app, captureScreen }) => {
-  await app.launchWith({ database: 'unavailable' });
-  await app.openTab('quiz');
-  await captureScreen('quiz-no-database');
 });

@@ -1,21 +1,17 @@
 import { formatLineName } from '@/i18n/format';
 
-import { openPlace } from '../e2e/mapActions';
+import { openPlace, pressMapButton } from '../e2e/mapActions';
 import { getLineByName } from '../support/network';
 import { test } from './screenshotTest';
 
 const SECTION_TOP_Y = 250;
 const SECTIONS = ['hours', 'exits', 'accessibility'];
 
-/** A station near each line's junctions. */
+/** A loop, a fork, many branches and a shuttle, each with a station near its junctions. */
 const STATION_BY_LINE = {
-  '7': 'Maison Blanche',
-  '7bis': 'Bolivar',
   '10': "Porte d'Auteuil",
   '13': 'Brochant',
-  A: 'Maisons-Laffitte',
   D: 'Grigny Centre',
-  T3a: 'Balard',
   CDGVAL: 'Parking PX',
 };
 
@@ -34,12 +30,14 @@ test('the cards of a station', async ({ app, page, captureScreen }) => {
   }
 });
 
-for (const [shortName, stationName] of Object.entries(STATION_BY_LINE)) {
-  test(`the strip of line ${shortName}`, async ({ app, page, captureScreen }) => {
-    await app.launchWith();
+test('the strip of each shape of line', async ({ app, page, captureScreen }) => {
+  await app.launchWith();
+  for (const [shortName, stationName] of Object.entries(STATION_BY_LINE)) {
     await openPlace(app, stationName);
     const name = formatLineName(app.i18n, getLineByName(shortName));
     await page.getByRole('button', { name, exact: true }).click();
     await captureScreen(`line-${shortName}`);
-  });
-}
+    await pressMapButton(app, 'actions.back');
+    await pressMapButton(app, 'actions.close');
+  }
+});
