@@ -92,5 +92,5 @@ function TripResult({ trip }: { trip: Trip }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  mapButton: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
+  mapButton: { marginHorizontal: spacing.md, marginTop: spacing.sm, marginBottom: spacing.ms },
 });

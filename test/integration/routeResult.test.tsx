@@ -77,6 +77,33 @@ describe('rides', () => {
   });
 });
 
+describe('a line with no more trains', () => {
+  test('can be avoided from the notice while other lines run', async () => {
+    await openResult('Saint-Michel - Notre-Dame', 'Javel - André Citroën', {
+      currentTime: '2026-12-10T23:50:00+01:00',
+    });
+    expect(screen.getAllByText('Too late for the last train')).not.toHaveLength(0);
+
+    await pressButton('Avoid this line');
+
+    expect(screen.getByLabelText(/take Metro 10 towards/)).toBeOnTheScreen();
+  });
+
+  test('is not offered for avoiding when no line runs', async () => {
+    await openResult('Concorde', 'Bastille', { currentTime: '2026-12-11T01:45:00+01:00' });
+
+    expect(screen.getByText(/^Metro 1 from Concorde/)).toBeOnTheScreen();
+    expect(screen.queryByText('Avoid this line')).toBeNull();
+  });
+
+  test('is flagged on an option, in place of its saving', async () => {
+    await openResult('Montsouris', 'Vincennes', { currentTime: '2026-12-11T00:45:00+01:00' });
+
+    expect(screen.getByRole('radio', { name: /^Different station.*Too late/ })).toBeOnTheScreen();
+    expect(screen.queryByText(/^Saves/)).toBeNull();
+  });
+});
+
 describe('tickets', () => {
   test('an airport route has a notice and a price with its year', async () => {
     await openResult('Châtelet', "Aéroport d'Orly");

@@ -22,7 +22,7 @@ const NOTE_STYLES = {
   loop: { icon: 'sync', color: 'textSecondary' },
   calls: { icon: 'alert-circle', color: 'warningText' },
   time: { icon: 'time', color: 'warningText' },
-  access: { icon: 'accessibility', color: 'accentText' },
+  access: { icon: 'accessibility', color: 'text' },
 } as const;
 
 interface RideStepProps {

@@ -7,6 +7,7 @@ import type { RouteGuidance } from '@/models/guidance';
 import type { RouteOption } from '@/models/route';
 import { computeRouteFare } from '@/services/fares/computeRouteFare';
 import { buildRouteGuidance } from '@/services/guidance/routeGuidance';
+import { findRouteWarning } from '@/services/guidance/routeWarning';
 import { hasNotableSaving, RouteOptionCard } from './RouteOptionCard';
 import { RouteTimeline } from './RouteTimeline';
 import { ServiceNotice } from './ServiceNotice';
@@ -30,7 +31,15 @@ export function RouteDetails({ options, route, onSelectOption }: RouteDetailsPro
   const { t } = useTranslation('route');
   const now = useCurrentTime();
   const isAccessibleOnly = useSettingsStore((state) => state.isAccessibleOnly);
-  const guidance = useMemo(() => buildRouteGuidance(route, now), [route, now]);
+  const details = useMemo(
+    () =>
+      options.map((option) => {
+        const guidance = buildRouteGuidance(option, now);
+        return { guidance, routeWarning: findRouteWarning(option, guidance) };
+      }),
+    [options, now],
+  );
+  const { guidance, routeWarning } = details[options.indexOf(route)];
   const fare = computeRouteFare(route);
 
   function formatReason({ reason }: RouteOption): string {
@@ -42,12 +51,13 @@ export function RouteDetails({ options, route, onSelectOption }: RouteDetailsPro
 
   return (
     <>
-      <ServiceNotice route={route} guidance={guidance} />
+      {routeWarning && <ServiceNotice {...routeWarning} route={route} now={now} />}
       {options.map((option, optionIndex) => (
         <RouteOptionCard
           key={optionIndex}
           option={option}
           reasonText={formatReason(option)}
+          routeWarning={details[optionIndex].routeWarning}
           isSelected={option === route}
           onSelect={() => onSelectOption(optionIndex)}
         />

@@ -6,9 +6,10 @@ import { Touchable } from '@/components/common/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatFareSummary } from '@/i18n/describeGuidance';
-import { formatDuration, formatLineName } from '@/i18n/format';
+import { formatDistance, formatDuration, formatLineName } from '@/i18n/format';
 import type { RouteOption } from '@/models/route';
 import { computeRouteFare } from '@/services/fares/computeRouteFare';
+import type { RouteWarning } from '@/services/guidance/routeWarning';
 import { getLine } from '@/services/transit/lines';
 import { Hint } from './Hint';
 import { LegSequence } from './LegSequence';
@@ -22,6 +23,7 @@ export function hasNotableSaving(option: RouteOption): boolean {
 interface RouteOptionCardProps {
   option: RouteOption;
   reasonText: string;
+  routeWarning: RouteWarning | undefined;
   isSelected: boolean;
   onSelect: () => void;
 }
@@ -29,6 +31,7 @@ interface RouteOptionCardProps {
 export function RouteOptionCard({
   option,
   reasonText,
+  routeWarning,
   isSelected,
   onSelect,
 }: RouteOptionCardProps): ReactElement {
@@ -36,9 +39,17 @@ export function RouteOptionCard({
   const { colors } = useTheme();
   const fare = computeRouteFare(option);
   const durationText = formatDuration(i18n, option.totalMinutes);
-  const transfersText = t('transfers', { count: option.transfers });
+  const [firstLeg] = option.legs;
+  const detailText =
+    option.legs.length === 1 && firstLeg.type === 'walk'
+      ? t('walk.distance', { distance: formatDistance(i18n, firstLeg.distanceMeters) })
+      : t('transfers', { count: option.transfers });
+  // The notice above the cards already gives the selected option's warning.
+  const warningText =
+    !isSelected && routeWarning?.isBlocking && t(`service.titles.${routeWarning.warning.kind}`);
   const savingText =
     hasNotableSaving(option) &&
+    !routeWarning?.isBlocking &&
     t('saving', { duration: formatDuration(i18n, option.savedMinutes) });
   const fareText = isSelected && fare.tickets.length > 0 && formatFareSummary(i18n, fare);
   const lineNames = option.legs.map(
@@ -49,7 +60,15 @@ export function RouteOptionCard({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[reasonText, durationText, transfersText, ...lineNames, savingText, fareText]
+      aria-label={[
+        reasonText,
+        durationText,
+        detailText,
+        ...lineNames,
+        warningText,
+        savingText,
+        fareText,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={onSelect}
@@ -64,9 +83,10 @@ export function RouteOptionCard({
       <View style={styles.row}>
         <LegSequence legs={option.legs} />
         <AppText variant="detail" color="textSecondary">
-          {transfersText}
+          {detailText}
         </AppText>
       </View>
+      {warningText && <Hint icon="time" color="dangerText" text={warningText} />}
       {savingText && (
         <View style={[styles.saving, { backgroundColor: colors.successTint }]}>
           <Hint icon="flash" color="successText" text={savingText} />

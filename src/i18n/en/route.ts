@@ -31,7 +31,7 @@ export const route = {
   },
   restrictions: {
     avoidLine: 'Avoid this line',
-    avoiding: 'Avoided',
+    avoiding: 'Line avoided',
     allowLine: 'Allow {{line}} again',
     allowAllStations: 'Allow all stations',
     blockedTitle: 'No route found',
@@ -39,6 +39,7 @@ export const route = {
     blockedByAccess: 'No route uses accessible stations only.',
   },
   walk: {
+    distance: 'About {{distance}}',
     summary: 'Walk about {{distance}} as the crow flies',
     sentence: 'Walk from {{from}} to {{to}}, about {{distance}} as the crow flies, {{duration}}',
   },

@@ -34,7 +34,7 @@ export const route: Translation<typeof english> = {
   },
   restrictions: {
     avoidLine: 'Éviter cette ligne',
-    avoiding: 'Évitée',
+    avoiding: 'Ligne évitée',
     allowLine: 'Ne plus éviter\u00A0: {{line}}',
     allowAllStations: 'Autoriser toutes les stations',
     blockedTitle: 'Aucun itinéraire',
@@ -42,6 +42,7 @@ export const route: Translation<typeof english> = {
     blockedByAccess: 'Aucun itinéraire n’emprunte que des stations accessibles.',
   },
   walk: {
+    distance: 'Environ {{distance}}',
     summary: 'Environ {{distance}} à vol d’oiseau',
     sentence:
       'Marchez depuis {{from}} vers {{to}}, environ {{distance}} à vol d’oiseau, {{duration}}',
