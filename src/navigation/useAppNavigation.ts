@@ -23,7 +23,10 @@ export function useAppNavigation(): AppNavigation {
     const openTab = (params: RootStackParams['Tabs']): void =>
       navigation.navigate('Tabs', params, { pop: true });
     return {
-      goBack: () => navigation.goBack(),
+      goBack() {
+        // A second tap can land while the screen is closing.
+        if (navigation.isFocused()) navigation.goBack();
+      },
       openMap: () => openTab({ screen: 'Map' }),
       openQuiz: () => openTab({ screen: 'Quiz' }),
       openRoutePlanner: () =>

@@ -29,7 +29,7 @@ export function MapScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const mode = useSettingsStore((state) => state.displayMode);
-  const setEndpoint = useRouteStore((state) => state.setEndpoint);
+  const setOrSwapEndpoint = useRouteStore((state) => state.setOrSwapEndpoint);
   const { selectedPlace, overlay, selectPlace, clearOverlay } = useMapStore((state) => state);
   const isDiagram = mode === 'diagram';
   const hasSheet = selectedPlace !== null || overlay?.type === 'category';
@@ -50,31 +50,34 @@ export function MapScreen(): ReactElement {
   const { cancelRequest } = locationRequest;
   useEffect(() => cancelRequest, [cancelRequest, isFocused, selectedPlace, overlay]);
 
+  // From a route or a quiz pin, the tab history already leads back to its screen.
+  const handlesBackButton = isFocused && (hasSheet || overlay?.type === 'line');
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || !hasSheet) return;
+    if (Platform.OS !== 'android' || !handlesBackButton) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (selectedPlace) selectPlace(null);
       else clearOverlay();
       return true;
     });
     return () => subscription.remove();
-  }, [isFocused, hasSheet, selectedPlace, selectPlace, clearOverlay]);
+  }, [handlesBackButton, selectedPlace, selectPlace, clearOverlay]);
 
   function zoomBy(zoomDelta: number): void {
     (isDiagram ? diagramRef.current : mapCamera)?.zoomBy(zoomDelta);
   }
 
   function planRoute(endpoint: RouteEndpoint, place: Place): void {
-    setEndpoint(endpoint, place);
+    setOrSwapEndpoint(endpoint, place);
     selectPlace(null);
     navigation.openRoutePlanner();
   }
 
   function returnToSource(source: BarOverlay): void {
     if (source.type === 'route') return navigation.openRouteResult();
-    if (source.type === 'line') return navigation.openLine(source.lineId);
+    if (source.type === 'quiz') return navigation.openQuiz();
+    // Otherwise Back on the line screen would return to this bar, in a loop.
     clearOverlay();
-    navigation.openQuiz();
+    navigation.openLine(source.lineId);
   }
 
   function renderPanel(): ReactElement {

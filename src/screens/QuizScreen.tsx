@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Screen } from '@/components/common/Screen';
 import { QuestionPage } from '@/components/quiz/QuestionPage';
 import { ResultPage } from '@/components/quiz/ResultPage';
@@ -12,7 +14,14 @@ export function QuizScreen(): ReactElement {
   const { openMap } = useAppNavigation();
   const session = useQuizStore((state) => state.session);
   const questionIndex = useQuizStore((state) => state.questionIndex);
-  const showOverlay = useMapStore((state) => state.showOverlay);
+  const { overlay, showOverlay, clearOverlay } = useMapStore((state) => state);
+
+  // The pin belongs to one question, so any way of returning to the quiz removes it.
+  useFocusEffect(
+    useLatestCallback(() => {
+      if (overlay?.type === 'quiz') clearOverlay();
+    }),
+  );
 
   function showOnMap(place: Place): void {
     showOverlay({ type: 'quiz', place });

@@ -16,43 +16,63 @@ import { QuickDestinations } from '@/components/route/QuickDestinations';
 import { RestrictionChips } from '@/components/route/RestrictionChips';
 import { NearestStationRow } from '@/components/search/NearestStationRow';
 import { spacing } from '@/constants/theme';
+import { useAppContext } from '@/contexts/AppContext';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { useRouteRestrictions } from '@/hooks/useRouteRestrictions';
 import { useRouteStore, useSearchStore } from '@/hooks/useStores';
 import type { Place } from '@/models/place';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { RouteEndpoint } from '@/stores/routeStore';
 
 export function RoutePlannerScreen(): ReactElement {
   const { t } = useTranslation(['route', 'common']);
   const { openPicker, openRouteResult } = useAppNavigation();
-  const { origin, destination, trip, setEndpoint, startTrip, clearTrip } = useRouteStore(
-    (state) => state,
-  );
+  const { stores } = useAppContext();
+  const { origin, destination, trip, setEndpoint, setOrSwapEndpoint, startTrip, clearTrip } =
+    useRouteStore((state) => state);
   const { isCityCenterOnly, setCityCenterOnly } = useSearchStore((state) => state);
   const { restrictions, setAccessibleOnly } = useRouteRestrictions();
-  const locationRequest = useLocationRequest((place) => setEndpoint('origin', place));
-  const isFindPendingRef = useRef(false);
+  /** What an interrupted `findRoute` waits for: an endpoint's picker, or a location fix. */
+  const awaitedInputRef = useRef<RouteEndpoint | 'fix'>(null);
+  const locationRequest = useLocationRequest((place) => {
+    setEndpoint('origin', place);
+    if (awaitedInputRef.current === 'fix') findRoute();
+  });
 
-  /** Opens the picker for a missing endpoint. The search resumes when the picker closes. */
-  function findRoute(to: Place | null): void {
-    if (origin && to) {
-      void startTrip(origin, to);
+  function findRoute(): void {
+    // Read from the store, because a caller may have set an endpoint since the last render.
+    const endpoints = stores.route.getState();
+    if (endpoints.origin && endpoints.destination) {
+      awaitedInputRef.current = null;
+      void startTrip(endpoints.origin, endpoints.destination);
       openRouteResult();
     } else {
-      isFindPendingRef.current = true;
-      openPicker(origin ? 'destination' : 'origin');
+      awaitedInputRef.current = endpoints.origin ? 'destination' : 'origin';
+      openPicker(awaitedInputRef.current);
     }
   }
 
-  function findRouteTo(place: Place): void {
-    setEndpoint('destination', place);
-    findRoute(place);
+  function requestRoute(): void {
+    if (locationRequest.isLocating) awaitedInputRef.current = 'fix';
+    else findRoute();
+  }
+
+  function requestRouteTo(place: Place): void {
+    setOrSwapEndpoint('destination', place);
+    requestRoute();
   }
 
   useFocusEffect(
     useLatestCallback(() => {
-      if (isFindPendingRef.current && origin && destination) findRoute(destination);
-      isFindPendingRef.current = false;
+      const awaitedInput = awaitedInputRef.current;
+      awaitedInputRef.current = null;
+      // A cancelled picker leaves its endpoint empty, which ends the search.
+      if (
+        (awaitedInput === 'origin' && origin) ||
+        (awaitedInput === 'destination' && destination)
+      ) {
+        findRoute();
+      }
       // On blur: a late fix must not replace an origin that the user has picked since.
       return locationRequest.cancelRequest;
     }),
@@ -84,8 +104,8 @@ export function RoutePlannerScreen(): ReactElement {
           />
         </ListGroup>
         <RestrictionChips avoidedLineIds={restrictions.avoidedLineIds} />
-        <Button label={t('planner.find')} onPress={() => findRoute(destination)} />
-        <QuickDestinations onSelect={findRouteTo} />
+        <Button label={t('planner.find')} onPress={requestRoute} />
+        <QuickDestinations onSelect={requestRouteTo} />
         {trip && <LastTripGroup trip={trip} onOpen={openRouteResult} />}
       </ScrollView>
       <LocationProblemDialog request={locationRequest} />

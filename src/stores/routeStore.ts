@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Place } from '@/models/place';
 import type { Trip } from '@/models/trip';
 import { deleteLastTrip, writeLastTrip } from '@/services/database/lastTripTable';
+import { getPlaceKey } from '@/services/places/placeKey';
 import type { StoreDependencies } from './StoreDependencies';
 
 export type RouteEndpoint = 'origin' | 'destination';
@@ -13,6 +14,8 @@ export interface RouteState {
   /** The trip that Route Result shows. It survives a restart. */
   trip: Trip | null;
   setEndpoint: (endpoint: RouteEndpoint, place: Place) => void;
+  /** Swaps the endpoints if both are set and `place` is the opposite one: the return trip. */
+  setOrSwapEndpoint: (endpoint: RouteEndpoint, place: Place) => void;
   swapEndpoints: () => void;
   /** Makes `trip` current and fills the planner from it, without storing it. */
   loadTrip: (trip: Trip) => void;
@@ -40,6 +43,13 @@ export function createRouteStore({
       destination: null,
       trip: null,
       setEndpoint: (endpoint, place) => set({ [endpoint]: place }),
+      setOrSwapEndpoint(endpoint, place) {
+        const opposite = get()[endpoint === 'origin' ? 'destination' : 'origin'];
+        if (get()[endpoint] && opposite && getPlaceKey(opposite) === getPlaceKey(place)) {
+          get().swapEndpoints();
+        }
+        get().setEndpoint(endpoint, place);
+      },
       swapEndpoints: () => set({ origin: get().destination, destination: get().origin }),
       loadTrip: (trip) => set({ trip, origin: trip.origin, destination: trip.destination }),
       startTrip(origin, destination) {

@@ -3,7 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { QuizSession } from '@/models/quiz';
 import { writeQuizSession } from '@/services/database/quizSessionsTable';
 import { getQuestion } from '@/services/quiz/questions';
-import { launchApp, pressButton, restartApp } from '../support/launchApp';
+import { launchApp, openTab, pressButton, restartApp } from '../support/launchApp';
 import { launchStores } from '../support/launchStores';
 import { getStationPlace } from '../support/places';
 import {
@@ -78,6 +78,17 @@ describe('feedback', () => {
     expect(screen.getByText('1/10')).toBeOnTheScreen();
     expect(screen.getByText('Not quite')).toBeOnTheScreen();
     expect(screen.getByText(question.fact)).toBeOnTheScreen();
+  });
+
+  test('returning by the tab bar clears the pin', async () => {
+    await openQuestion();
+    await answerQuestion(true);
+    await pressButton('Show on map');
+
+    await openQuizTab();
+    await openTab('Map');
+
+    expect(screen.getByRole('button', { name: 'Search' })).toBeOnTheScreen();
   });
 
   test('a question without a location has no map link', async () => {

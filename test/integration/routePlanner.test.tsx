@@ -1,5 +1,12 @@
-import { screen } from '@testing-library/react-native';
-import { launchApp, openTab, pressButton, restartApp } from '../support/launchApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressElement,
+  restartApp,
+} from '../support/launchApp';
 import { getStationByName } from '../support/network';
 import { HOTEL } from '../support/places';
 import { findRoute, pickEndpoint } from '../support/routePlanner';
@@ -49,6 +56,58 @@ test('a destination tapped without an origin is routed once the picker gives one
   await pressButton('Nearest station to me');
 
   expect(await screen.findByLabelText(/^At Pyramides, take Metro 14/)).toBeOnTheScreen();
+});
+
+test('Find with both fields empty asks for each endpoint in turn', async () => {
+  await launchApp();
+  await openTab('Route');
+
+  await pressButton('Find');
+  await pressButton(/^Eiffel Tower, /);
+  await pressButton(/^Louvre Museum, /);
+
+  expect(await screen.findByText('from Eiffel Tower')).toBeOnTheScreen();
+});
+
+test('a double tap on Cancel in the picker returns to the planner', async () => {
+  await launchApp();
+  await openTab('Route');
+  await pressButton('Find');
+  const cancelButton = screen.getByRole('button', { name: 'Cancel' });
+
+  await act(async () => {
+    fireEvent.press(cancelButton);
+    fireEvent.press(cancelButton);
+  });
+
+  expect(screen.getByRole('button', { name: 'From: Choose a start' })).toBeOnTheScreen();
+});
+
+test('a destination tapped while a fix is pending is routed from that fix', async () => {
+  const { locationSource } = await launchApp();
+  jest
+    .spyOn(locationSource, 'getPosition')
+    .mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 10_000, getStationByName('Pyramides'))),
+    );
+  await openTab('Route');
+  await pickEndpoint('From', 'Abbesses');
+
+  await pressButton('Nearest station to me');
+  await pressButton('Orly Airport');
+  await advanceTime(10_000);
+
+  expect(screen.getByLabelText(/^At Pyramides, take Metro 14/)).toBeOnTheScreen();
+});
+
+test('tapping the origin among the destinations gives the return trip', async () => {
+  await launchApp(await createServicesWithFavorites([HOTEL]));
+  await findRoute('10 Rue de Rivoli', 'Louvre Museum');
+  await pressButton('Back');
+
+  await pressElement(screen.getByLabelText('10 Rue de Rivoli'));
+
+  expect(screen.getByLabelText(/^Walk from Louvre Museum/)).toBeOnTheScreen();
 });
 
 test('a restart mid-trip reopens the route', async () => {

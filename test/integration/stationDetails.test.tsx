@@ -6,7 +6,7 @@ import { createTestServices } from '../support/testServices';
 
 async function openStation(name: string, currentTime?: string) {
   await launchMap(createTestServices({ isOnline: false, currentTime }));
-  await pressButton('Station, place or address');
+  await pressButton('Search');
   await userEvent.paste(await screen.findByRole('searchbox'), name);
   await pressElement((await screen.findAllByLabelText(new RegExp(`^${name}, `)))[0]);
 }
@@ -71,6 +71,13 @@ describe('the line screen', () => {
   test('opens the sheet of a station', async () => {
     await pressButton(/^Danube\./);
     expect(getPlaceSheet().getByText('Danube')).toBeOnTheScreen();
+  });
+
+  test('leaves no line on the map after going back through it', async () => {
+    await pressButton('Show on map');
+    await pressButton('Back to line');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'Search' })).toBeOnTheScreen();
   });
 
   test('shows the line on the map', async () => {
