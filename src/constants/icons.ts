@@ -8,11 +8,12 @@ export const CATEGORY_ICONS: Record<PlaceCategory, IoniconsIconName> = {
   museum: 'color-palette',
   park: 'leaf',
   district: 'cafe',
-  worship: 'flame',
+  worship: 'notifications',
   shopping: 'bag-handle',
   market: 'basket',
   venue: 'musical-notes',
   stadium: 'football',
   transport: 'train',
+  airport: 'airplane',
   day_trip: 'trail-sign',
 };

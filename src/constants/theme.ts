@@ -125,6 +125,7 @@ const lightCategoryColors: Record<PlaceCategory, string> = {
   venue: '#5551D4',
   stadium: '#00856B',
   transport: '#3E6394',
+  airport: '#0B76A8',
   day_trip: '#CC4A1B',
 };
 
@@ -141,6 +142,7 @@ const darkCategoryColors: Record<PlaceCategory, string> = {
   venue: '#918EFF',
   stadium: '#38C9A8',
   transport: '#8BAEDD',
+  airport: '#5AC8FA',
   day_trip: '#FF8A5C',
 };
 

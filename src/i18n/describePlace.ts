@@ -1,8 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 import type { PlaceCategory } from '@/constants/theme';
-import { LANGUAGES, type Language } from '@/models/language';
+import type { Language } from '@/models/language';
 import type { Place } from '@/models/place';
 import { splitAddress } from '@/services/places/addressPlace';
+import { getPlaceName } from '@/services/places/placeName';
 import { findPlacePoi, findPlaceStation } from '@/services/places/placeReference';
 import { getPoiText } from '@/services/pois/pois';
 import { findNearestStation } from '@/services/transit/nearestStation';
@@ -12,15 +13,16 @@ export interface PlaceSummary {
   title: string;
   subtitle: string;
   category: PlaceCategory;
-  /** The lines of a station; empty for any other place. */
+  /** Shown as badges. */
   lineIds: string[];
 }
 
-/** Returns `place.label`, translated unless the user chose it. */
+/** Follows the current language, which may differ from the one that `place.label` was stored in. */
 export function formatPlaceName(i18n: I18n, place: Place): string {
-  const poi = findPlacePoi(place);
-  const hasOwnName = poi && LANGUAGES.some((code) => getPoiText(poi, code).name === place.label);
-  return hasOwnName ? getPoiText(poi, i18n.language as Language).name : place.label;
+  if (place.kind === 'position') {
+    return i18n.t('location:nearStation', { station: findNearestStation(place).station.name });
+  }
+  return getPlaceName(place, i18n.language as Language);
 }
 
 export function formatWalkFromStation(i18n: I18n, place: Place): string {
@@ -43,8 +45,8 @@ export function describePlace(i18n: I18n, place: Place): PlaceSummary {
   const poi = findPlacePoi(place);
   if (poi) {
     const { name } = getPoiText(poi, i18n.language as Language);
-    const description = title === name ? i18n.t(`categories.${poi.category}`) : name;
-    const subtitle = joinDetails([description, formatWalkFromStation(i18n, place)]);
+    const type = i18n.t(`categories.${poi.category}`);
+    const subtitle = joinDetails([type, title !== name && name, poi.locality]);
     return { title, subtitle, category: poi.category, lineIds: [] };
   }
 
@@ -56,4 +58,19 @@ export function describePlace(i18n: I18n, place: Place): PlaceSummary {
     category: 'address',
     lineIds: [],
   };
+}
+
+/** Adds how to get there: the lines of the nearest station and, for a sight, the walk from it. */
+export function describeFavorite(i18n: I18n, place: Place): PlaceSummary {
+  const summary = describePlace(i18n, place);
+  if (summary.category === 'station') return summary;
+  const { lineIds } = findNearestStation(place).station;
+  const poi = findPlacePoi(place);
+  if (!poi) return { ...summary, lineIds };
+  const { name } = getPoiText(poi, i18n.language as Language);
+  const subtitle = joinDetails([
+    summary.title !== name && name,
+    formatWalkFromStation(i18n, place),
+  ]);
+  return { ...summary, subtitle, lineIds };
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LargeTitle } from '@/components/common/LargeTitle';
@@ -9,22 +10,25 @@ import { TextButton } from '@/components/common/TextButton';
 import { FavoriteList } from '@/components/favorites/FavoriteList';
 import { FavoriteRow } from '@/components/favorites/FavoriteRow';
 import { RenameDialog } from '@/components/favorites/RenameDialog';
+import { useUndoableDelete } from '@/components/favorites/useUndoableDelete';
 import { spacing } from '@/constants/theme';
-import { useFavoritesStore, useMapStore, useStorageStore, useToastStore } from '@/hooks/useStores';
-import { formatPlaceName } from '@/i18n/describePlace';
+import { useFavoritesStore, useMapStore, useStorageStore } from '@/hooks/useStores';
 import type { SavedPlace } from '@/models/place';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function FavoritesScreen(): ReactElement {
-  const { t, i18n } = useTranslation(['favorites', 'common']);
+  const { t } = useTranslation(['favorites', 'common']);
   const { openMap, openSearch } = useAppNavigation();
-  const { favorites, removeFavorite, restoreFavorite } = useFavoritesStore((state) => state);
+  const favorites = useFavoritesStore((state) => state.favorites);
   const isStorageReady = useStorageStore((state) => state.status === 'ready');
   const selectPlace = useMapStore((state) => state.selectPlace);
-  const showToast = useToastStore((state) => state.showToast);
+  const deleteWithUndo = useUndoableDelete();
   const [isEditing, setIsEditing] = useState(false);
   const [favoriteToRename, setFavoriteToRename] = useState<SavedPlace | null>(null);
   const isEmpty = favorites.length === 0;
+
+  // Rows do not open in edit mode, so the mode ends when the user leaves the tab.
+  useFocusEffect(useCallback(() => () => setIsEditing(false), []));
 
   function openFavorite(favorite: SavedPlace): void {
     selectPlace(favorite);
@@ -32,12 +36,7 @@ export function FavoritesScreen(): ReactElement {
   }
 
   async function deleteFavorite(favorite: SavedPlace): Promise<void> {
-    if (!(await removeFavorite(favorite.id))) return;
-    if (favorites.length === 1) setIsEditing(false);
-    showToast({
-      message: t('deleted', { name: formatPlaceName(i18n, favorite) }),
-      action: { label: t('undo'), onPress: () => restoreFavorite(favorite) },
-    });
+    if ((await deleteWithUndo(favorite)) && favorites.length === 1) setIsEditing(false);
   }
 
   return (
@@ -54,7 +53,9 @@ export function FavoritesScreen(): ReactElement {
         }
       />
       {isEmpty ? (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
+        <ScrollView
+          contentContainerStyle={[styles.emptyContent, isStorageReady && styles.centered]}
+        >
           <StorageNotice />
           {isStorageReady && (
             <StateMessage
@@ -86,5 +87,6 @@ export function FavoritesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+  emptyContent: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -32,6 +32,7 @@ export function SettingsScreen(): ReactElement {
       />
       <ScrollView
         contentContainerStyle={{
+          paddingTop: spacing.xs,
           paddingHorizontal: spacing.md,
           paddingBottom: insets.bottom + spacing.lg,
         }}

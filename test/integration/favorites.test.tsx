@@ -34,7 +34,9 @@ test('a new label survives a restart', async () => {
   await restartApp(services);
   await openTab('Favorites');
 
-  expect(screen.getByLabelText('Our hotel, 10 Rue de Rivoli 75004 Paris')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Our hotel, 10 Rue de Rivoli 75004 Paris, Metro 1'),
+  ).toBeOnTheScreen();
 });
 
 test.each([
@@ -77,6 +79,27 @@ test('Undo restores a favorite deleted in edit mode', async () => {
   await pressButton('Undo');
 
   expect(screen.getByText('10 Rue de Rivoli')).toBeOnTheScreen();
+});
+
+test('Undo restores every favorite deleted while its toast was visible', async () => {
+  await openFavorites([HOTEL, getPoiPlace('louvre')]);
+  await pressButton('Delete Louvre Museum');
+  await pressButton('Delete 10 Rue de Rivoli');
+  expect(screen.getByText('Deleted 2 favorites')).toBeOnTheScreen();
+
+  await pressButton('Undo');
+
+  expect(screen.getAllByRole('button', { name: /^Delete / })).toHaveLength(2);
+});
+
+test('edit mode ends when the user leaves the tab', async () => {
+  await openFavorites([HOTEL]);
+  await pressButton('Edit');
+
+  await openTab('Map');
+  await openTab('Favorites');
+
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
 test('a favorite whose station has left the data opens and routes from its coordinates', async () => {

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/launchApp';
-import { countMarkers, getPlaceSheet, getSettledCamera, launchMap } from '../support/mapScreen';
+import {
+  countMarkers,
+  getPlaceSheet,
+  getSettledCamera,
+  getStreetMapProps,
+  launchMap,
+} from '../support/mapScreen';
 import { getPoiPlace, getStationPlace, HOTEL } from '../support/places';
 import { findRoute } from '../support/routePlanner';
 import { pressMapAt, waitForCamera } from '../support/streetMap';
@@ -92,6 +98,19 @@ describe('a shortcut under the search bar', () => {
     await pressButton('10 Rue de Rivoli');
 
     expect(getPlaceSheet().getByText('Address · 75004 Paris')).toBeOnTheScreen();
+  });
+
+  test('names its pin in the current language', async () => {
+    await launchMap(await createServicesWithFavorites([EIFFEL_TOWER]));
+    await pressButton('Settings');
+    await pressButton('Français');
+    await pressButton('Fermer');
+
+    await pressButton('Tour Eiffel');
+    await waitForCamera();
+
+    const pin = getStreetMapProps().scene.markers.find(({ symbol }) => symbol.type === 'pin');
+    expect(pin.label.rows).toEqual(['Tour Eiffel']);
   });
 
   test('opens a station that has left the data, from its coordinates', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { maxFontScales, MIN_TARGET_SIZE } from '@/constants/theme';
+import { maxFontScales, MIN_TARGET_SIZE, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -31,6 +31,9 @@ const styles = StyleSheet.create({
   button: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
+    // The target overhangs the label, so that a short label stays aligned with the page's margin.
+    paddingHorizontal: spacing.sm,
+    marginHorizontal: -spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

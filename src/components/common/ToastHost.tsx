@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { maxFontScales, MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
+import { maxFontScales, MIN_TARGET_SIZE, radii, spacing, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToastStore } from '@/hooks/useStores';
 import { AppText } from './AppText';
@@ -11,14 +11,17 @@ import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
 /** Clears the mode switcher, the search field and the screen titles. */
-const TOP_OFFSET = 64;
+const TOP_OFFSET = 58;
 const TONE_ICONS = {
   info: 'information-circle',
   offline: 'cloud-offline',
   error: 'alert-circle',
 } as const;
 
-/** Shows the toast store's message near the top, where no keyboard or sheet covers it. */
+/**
+ * Shows the toast store's message near the top, where no keyboard or sheet covers it. A toast with
+ * an action is shown above the tab bar instead, within reach of a thumb.
+ */
 export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -35,6 +38,9 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, tone = 'info', action } = toast;
   const backgroundColor = tone === 'error' ? colors.dangerFill : colors.toast;
+  const hostStyle = action
+    ? { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.md }
+    : [styles.passive, { top: insets.top + TOP_OFFSET }];
   const textProps = {
     variant: 'detail',
     color: 'onSolid',
@@ -47,9 +53,9 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.host, { top: insets.top + TOP_OFFSET }, !action && styles.passive]}>
+    <View style={[styles.host, hostStyle]}>
       <Animated.View
-        entering={FadeInUp.duration(180)}
+        entering={(action ? FadeInDown : FadeInUp).duration(180)}
         style={[styles.toast, { backgroundColor, boxShadow: `0 4px 16px ${colors.shadow}` }]}
       >
         <Icon name={TONE_ICONS[tone]} size={18} color="onSolid" />

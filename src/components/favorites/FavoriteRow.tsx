@@ -9,7 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { maxFontScales, spacing, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { formatPlaceName } from '@/i18n/describePlace';
+import { describeFavorite, formatPlaceName } from '@/i18n/describePlace';
 import type { SavedPlace } from '@/models/place';
 
 interface FavoriteRowProps {
@@ -53,7 +53,7 @@ export function FavoriteRow({
     return (
       <View style={styles.editRow}>
         <View style={styles.place}>
-          <PlaceRow place={favorite} trailing={null} />
+          <PlaceRow place={favorite} describe={describeFavorite} trailing={null} />
         </View>
         <IconButton
           variant="plain"
@@ -99,7 +99,7 @@ export function FavoriteRow({
         </View>
       )}
     >
-      <PlaceRow place={favorite} onPress={openUnlessSwiped} />
+      <PlaceRow place={favorite} describe={describeFavorite} onPress={openUnlessSwiped} />
     </Swipeable>
   );
 }

@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import { MapAttribution } from './MapAttribution';
 import { ModeSwitcher } from './ModeSwitcher';
 import { OfflineIndicator } from './OfflineIndicator';
+import { StatusBarScrim } from './StatusBarScrim';
 
 interface MapControlsProps {
   tileSet: 'street' | 'diagram';
@@ -29,6 +30,7 @@ export function MapControls({
   const { top } = useSafeAreaInsets();
   return (
     <>
+      {top > 0 && <StatusBarScrim />}
       <View style={[styles.top, { top: top + spacing.sm }]}>
         <ModeSwitcher />
         <TileStatusBanner tileSet={tileSet} />

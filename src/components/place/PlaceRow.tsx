@@ -12,19 +12,22 @@ import { getLine } from '@/services/transit/lines';
 
 interface PlaceRowProps extends Omit<ListRowProps, 'title'> {
   place: Place;
+  /** Defaults to `describePlace`. */
+  describe?: typeof describePlace;
   renderTitle?: (title: string) => ReactNode;
 }
 
 /** Any ListRow property overrides the one derived from `place`. */
 export function PlaceRow({
   place,
+  describe = describePlace,
   renderTitle,
   subtitle,
   ...rowProps
 }: PlaceRowProps): ReactElement {
   const { i18n } = useTranslation();
   const { categoryColors } = useTheme();
-  const summary = describePlace(i18n, place);
+  const summary = describe(i18n, place);
   const { title, category, lineIds } = summary;
   const subtitleText = subtitle ?? summary.subtitle;
   const lineNames = lineIds.map((lineId) => formatLineName(i18n, getLine(lineId)));

@@ -16,7 +16,6 @@ import type { SheetLayout } from '@/hooks/useMapLayout';
 import { useMapStore } from '@/hooks/useStores';
 import { describePlace } from '@/i18n/describePlace';
 import { joinDetails } from '@/i18n/format';
-import type { Language } from '@/models/language';
 import type { Place } from '@/models/place';
 import { getPlaceKey } from '@/services/places/placeKey';
 import { findPlacePoi, findPlaceStation } from '@/services/places/placeReference';
@@ -28,18 +27,10 @@ import { NearestStationCard } from './NearestStationCard';
 import { RouteActionTiles } from './RouteActionTiles';
 
 /** The subtitle gives the type and the locality, and the original name of a renamed favorite. */
-function describeHeader(
-  i18n: I18n,
-  language: Language,
-  place: Place,
-): { title: string; subtitle: string } {
+function describeHeader(i18n: I18n, place: Place): { title: string; subtitle: string } {
   const { title, subtitle, category } = describePlace(i18n, place);
+  if (findPlacePoi(place)) return { title, subtitle };
   const type = i18n.t(`categories.${category}`);
-  const poi = findPlacePoi(place);
-  if (poi) {
-    const { name } = getPoiText(poi, language);
-    return { title, subtitle: joinDetails([type, title !== name && name, poi.locality]) };
-  }
   const hasLeftData = place.refId !== null && category !== 'station';
   return {
     title,
@@ -68,7 +59,7 @@ export function PlaceSheet({
   const placeKey = getPlaceKey(place);
   const station = findPlaceStation(place);
   const poi = findPlacePoi(place);
-  const { title, subtitle } = describeHeader(i18n, language, place);
+  const { title, subtitle } = describeHeader(i18n, place);
   const closeSheet = (): void => selectPlace(null);
 
   useEffect(() => {

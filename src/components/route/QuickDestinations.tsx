@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { Touchable } from '@/components/common/Touchable';
@@ -14,9 +13,10 @@ import { useFavoritesStore } from '@/hooks/useStores';
 import { describePlace } from '@/i18n/describePlace';
 import type { Place } from '@/models/place';
 import { getPlaceKey } from '@/services/places/placeKey';
-import { listPois, toPoiPlace } from '@/services/pois/pois';
+import { listPois, listSights, toPoiPlace } from '@/services/pois/pois';
 
-const AIRPORT_POI_IDS = ['cdg-airport', 'orly-airport'];
+/** The two airports rank above their terminals. */
+const AIRPORT_COUNT = 2;
 const MAX_PLACE_COUNT = 6;
 const MIN_TILE_WIDTH = 150;
 
@@ -28,10 +28,10 @@ export function QuickDestinations({ onSelect }: QuickDestinationsProps): ReactEl
   const { t } = useTranslation('route');
   const language = useLanguage();
   const favorites = useFavoritesStore((state) => state.favorites);
-  const airports = listPois().filter((poi) => AIRPORT_POI_IDS.includes(poi.id));
-  const sights = listPois()
-    .filter((poi) => poi.category !== 'transport')
-    .slice(0, MAX_PLACE_COUNT);
+  const airports = listPois()
+    .filter((poi) => poi.category === 'airport')
+    .slice(0, AIRPORT_COUNT);
+  const sights = listSights().slice(0, MAX_PLACE_COUNT);
   return (
     <View>
       {favorites.length > 0 && (
@@ -43,7 +43,7 @@ export function QuickDestinations({ onSelect }: QuickDestinationsProps): ReactEl
       )}
       <DestinationGrid
         title={t('planner.airports')}
-        icon="airplane"
+
         places={airports.map((poi) => toPoiPlace(poi, language))}
         onSelect={onSelect}
       />
@@ -59,10 +59,9 @@ export function QuickDestinations({ onSelect }: QuickDestinationsProps): ReactEl
 interface DestinationGridProps extends QuickDestinationsProps {
   title: string;
   places: Place[];
-  icon?: IconName;
 }
 
-function DestinationGrid({ title, places, icon, onSelect }: DestinationGridProps): ReactElement {
+function DestinationGrid({ title, places, onSelect }: DestinationGridProps): ReactElement {
   const { i18n } = useTranslation();
   const { colors, categoryColors } = useTheme();
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
@@ -79,10 +78,7 @@ function DestinationGrid({ title, places, icon, onSelect }: DestinationGridProps
               onPress={() => onSelect(place)}
               style={[styles.tile, { backgroundColor: colors.surface, flexBasis }]}
             >
-              <IconTile
-                icon={icon ?? CATEGORY_ICONS[category]}
-                colorHex={categoryColors[category]}
-              />
+              <IconTile icon={CATEGORY_ICONS[category]} colorHex={categoryColors[category]} />
               <AppText variant="detail" weight="medium" numberOfLines={2} style={styles.name}>
                 {name}
               </AppText>

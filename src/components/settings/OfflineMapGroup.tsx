@@ -63,6 +63,8 @@ export function OfflineMapGroup(): ReactElement {
         <ListRow
           title={t('settings.clear')}
           titleColor={canClear ? 'dangerText' : 'textSecondary'}
+          role="button"
+          aria-disabled={!canClear}
           aria-busy={isClearing}
           accessory={isClearing && <ActivityIndicator size={20} />}
           onPress={canClear ? () => setClearStep('confirming') : undefined}
@@ -73,7 +75,7 @@ export function OfflineMapGroup(): ReactElement {
           title={t('settings.confirmTitle')}
           message={t('settings.confirmMessage', { megabytes })}
           action={{
-            label: i18n.t('actions.clear'),
+            label: t('settings.confirm'),
             variant: 'danger',
             onPress: () => void clearAndReport(),
           }}

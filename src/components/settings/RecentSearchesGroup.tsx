@@ -23,6 +23,8 @@ export function RecentSearchesGroup(): ReactElement {
           title={t('recentSearches.clear')}
           titleColor={count > 0 ? 'dangerText' : 'textSecondary'}
           subtitle={t('recentSearches.count', { count })}
+          role="button"
+          aria-disabled={count === 0}
           onPress={count > 0 ? () => setIsConfirming(true) : undefined}
         />
       </ListGroup>

@@ -38,6 +38,7 @@ export const common = {
     venue: 'Venue',
     stadium: 'Stadium',
     transport: 'Transport',
+    airport: 'Airport',
     day_trip: 'Day trip',
   },
   walkFromStation: '{{duration}} from {{station}}',

@@ -7,7 +7,8 @@ export const favorites = {
   delete: 'Delete',
   renameNamed: 'Rename {{name}}',
   deleteNamed: 'Delete {{name}}',
-  deleted: 'Deleted “{{name}}”',
+  deleted_one: 'Deleted “{{name}}”',
+  deleted_other: 'Deleted {{count}} favorites',
   undo: 'Undo',
   renameDialog: {
     title: 'Rename favorite',

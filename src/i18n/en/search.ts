@@ -16,7 +16,7 @@ export const search = {
   showMore: 'Show more',
   showMoreOf: 'Show more: {{section}}',
   searching: 'Searching',
-  nearestStation: { hint: 'Uses your current location', locating: 'Finding your location…' },
+  nearestStation: { hint: 'Start from where you are', locating: 'Finding your location…' },
   hiddenStations: {
     message_one: '{{count}} matching station is outside the City Center.',
     message_other: '{{count}} matching stations are outside the City Center.',

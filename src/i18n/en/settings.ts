@@ -21,7 +21,7 @@ export const settings = {
     title: 'About',
     tagline: 'Paris metro, offline',
     version: 'Version',
-    timetable: 'Timetable of',
+    timetable: 'Timetable date',
     date: '{{date, datetime}}',
     footer:
       'A strapontin is the metro’s fold-down seat. This app is independent of RATP, SNCF and Île-de-France Mobilités. It has no account and no tracking: your places stay on this phone.',

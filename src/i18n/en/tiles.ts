@@ -25,6 +25,7 @@ export const tiles = {
     confirmTitle: 'Clear the map cache?',
     confirmMessage:
       'This frees {{megabytes, number}} MB. The built-in map and your favorites stay.',
+    confirm: 'Clear',
     cleared: 'Map cache cleared',
     clearFailed: 'Couldn’t clear the cache. Try again.',
   },

@@ -10,7 +10,8 @@ export const favorites: Translation<typeof english> = {
   delete: 'Supprimer',
   renameNamed: 'Renommer {{name}}',
   deleteNamed: 'Supprimer {{name}}',
-  deleted: '«\u00A0{{name}}\u00A0» supprimé',
+  deleted_one: '«\u00A0{{name}}\u00A0» supprimé',
+  deleted_other: '{{count}} favoris supprimés',
   undo: 'Annuler',
   renameDialog: {
     title: 'Renommer le favori',

@@ -23,7 +23,8 @@ export const map: Translation<typeof englishMap> = {
     market: 'Marchés',
     venue: 'Spectacles',
     stadium: 'Stades',
-    transport: 'Gares et aéroports',
+    transport: 'Gares',
+    airport: 'Aéroports',
     day_trip: 'Excursions',
   },
   placeCount_one: '{{count}} lieu',
@@ -43,7 +44,7 @@ export const map: Translation<typeof englishMap> = {
   },
   overlay: {
     route: { back: 'Retour à l’itinéraire', clear: 'Effacer l’itinéraire' },
-    line: { back: 'Retour à la ligne', clear: 'Effacer la ligne' },
+    line: { back: 'Retour au plan de ligne', clear: 'Masquer la ligne' },
     quiz: { back: 'Retour au quiz', clear: 'Effacer le repère' },
     routeTitle: '{{duration}} · {{destination}}',
   },

@@ -22,7 +22,7 @@ export const quiz: Translation<typeof english> = {
   question: {
     progress: 'Question {{number}} sur {{total}}',
     correct: 'Bonne réponse\u00A0!',
-    incorrect: 'Eh non',
+    incorrect: 'Eh non\u00A0!',
     correctChoice: '{{choice}}, bonne réponse',
     incorrectChoice: '{{choice}}, votre réponse, incorrecte',
     answer: 'Réponse\u00A0: {{choice}}',

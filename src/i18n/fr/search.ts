@@ -19,7 +19,7 @@ export const search: Translation<typeof english> = {
   showMore: 'Afficher plus',
   showMoreOf: 'Afficher plus\u00a0: {{section}}',
   searching: 'Recherche en cours',
-  nearestStation: { hint: 'D’après votre position actuelle', locating: 'Localisation en cours…' },
+  nearestStation: { hint: 'Partir de votre position', locating: 'Localisation en cours…' },
   hiddenStations: {
     message_one: '{{count}} station correspondante se trouve hors de Paris.',
     message_other: '{{count}} stations correspondantes se trouvent hors de Paris.',
@@ -28,7 +28,7 @@ export const search: Translation<typeof english> = {
   addresses: {
     needsConnection: 'connexion requise',
     offline:
-      'Connectez-vous pour chercher une nouvelle adresse\u00a0; les adresses enregistrées et récentes restent disponibles.',
+      'Il faut une connexion pour chercher une nouvelle adresse\u00a0; les adresses enregistrées et récentes restent disponibles.',
     unavailable: 'Recherche d’adresses indisponible, réessayez.',
     loading: 'Recherche d’adresses…',
     nearestNumber: 'N°\u00a0{{number}} introuvable, numéro le plus proche',

@@ -28,6 +28,7 @@ export const tiles: Translation<typeof englishTiles> = {
     confirmTitle: 'Vider le cache de la carte ?',
     confirmMessage:
       'Vous libérez {{megabytes, number}} Mo. La carte intégrée et vos favoris sont conservés.',
+    confirm: 'Vider',
     cleared: 'Cache de la carte vidé',
     clearFailed: 'Impossible de vider le cache. Réessayez.',
   },

@@ -2,6 +2,7 @@ import type { Frame, MapMarker, MarkerLabel } from '@/models/map';
 import type { Place } from '@/models/place';
 import { getWorldSize, type WorldBounds, type WorldPoint } from '@/services/geo/mercator';
 import { getPlaceKey } from '@/services/places/placeKey';
+import { getPlaceName } from '@/services/places/placeName';
 import type { ScreenPoint } from '@/services/tiles/viewportCamera';
 
 import { getViewBounds } from './camera';
@@ -167,7 +168,7 @@ export class MarkerLayout {
     const { candidate, x } = marker;
     if (!candidate.place?.label || !candidate.labelSides) return false;
     const fontSize = baseFontSize * this.request.fontScale;
-    const text = measureLabel(candidate.place.label, fontSize);
+    const text = measureLabel(getPlaceName(candidate.place, this.request.language), fontSize);
     const viewWidth = this.request.size.width;
     const isInView = x >= 0 && x <= viewWidth;
 

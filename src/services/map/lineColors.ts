@@ -3,6 +3,7 @@ import type { Line } from '@/models/transit';
 
 /** Gives a contrast of 3:1 with the land of the dark tiles. */
 const MIN_DARK_LUMINANCE = 0.16;
+const OUTLINE_BRIGHTNESS = 0.6;
 
 /** WCAG relative luminance of sRGB channels in 0-255. */
 function computeLuminance(channels: number[]): number {
@@ -13,13 +14,21 @@ function computeLuminance(channels: number[]): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+function parseColor(colorHex: string): number[] {
+  return [1, 3, 5].map((index) => parseInt(colorHex.slice(index, index + 2), 16));
+}
+
+function formatColor(channels: number[]): string {
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+}
+
 function lightenColor(colorHex: string): string {
-  let channels = [1, 3, 5].map((index) => parseInt(colorHex.slice(index, index + 2), 16));
+  let channels = parseColor(colorHex);
   while (computeLuminance(channels) < MIN_DARK_LUMINANCE) {
     // Scaling keeps the hue saturated, and the added white lifts a pure blue or purple.
     channels = channels.map((channel) => Math.min(255, Math.ceil(channel * 1.015 + 4)));
   }
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+  return formatColor(channels);
 }
 
 const darkColorsByColor: Record<string, string> = {};
@@ -27,4 +36,11 @@ const darkColorsByColor: Record<string, string> = {};
 /** The line's published color, lightened only if it would vanish on the dark tiles. */
 export function getLineColor({ colorHex }: Line, scheme: ColorScheme): string {
   return scheme === 'light' ? colorHex : (darkColorsByColor[colorHex] ??= lightenColor(colorHex));
+}
+
+/** A darker shade of the line, which keeps a pale line distinct from water and parks. */
+export function computeOutlineColor({ colorHex }: Line): string {
+  return formatColor(
+    parseColor(colorHex).map((channel) => Math.round(channel * OUTLINE_BRIGHTNESS)),
+  );
 }

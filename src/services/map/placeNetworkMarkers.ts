@@ -120,8 +120,9 @@ function placeLineBadges(
 function isPoiShown(feature: PoiFeature, level: DetailLevel): boolean {
   const { rank, category } = feature.poi;
   if (rank > level.maxPoiRank) return rank <= MAX_LANDMARK_RANK && !isInCityCenter(feature);
-  // A main-line station would repeat the name of its metro station.
-  return category !== 'transport' || rank <= MAX_LANDMARK_RANK || level.zoom > ALL_STATIONS_ZOOM;
+  // A main-line station or a terminal would repeat the name of its own station.
+  const repeatsStation = category === 'transport' || category === 'airport';
+  return !repeatsStation || rank <= MAX_LANDMARK_RANK || level.zoom > ALL_STATIONS_ZOOM;
 }
 
 function placeFeatures(

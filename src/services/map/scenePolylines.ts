@@ -7,7 +7,7 @@ import { toStationPlace } from '@/services/transit/stations';
 import { getViewBounds, intersectsBounds } from './camera';
 import { getLineWidth } from './detailLevels';
 import type { HighlightPath } from './highlight';
-import { getLineColor } from './lineColors';
+import { computeOutlineColor, getLineColor } from './lineColors';
 import type { SceneContext } from './SceneRequest';
 
 /** Lines are kept this far beyond the view, in points, so that a pan does not reach their end. */
@@ -99,18 +99,14 @@ export function buildHighlightPolylines(
 ): MapPolyline[] {
   const { casing, walk } = overlayColors[request.scheme];
   const width = Math.max(4.5, level.railWidth + 2);
-  return paths.flatMap(({ key, line, coordinates }) =>
-    line
-      ? [
-          createPolyline(key, coordinates, casing, width + 3, HIGHLIGHT_Z_INDEX),
-          createPolyline(
-            key,
-            coordinates,
-            getLineColor(line, request.scheme),
-            width,
-            HIGHLIGHT_Z_INDEX + 1,
-          ),
-        ]
-      : [{ ...createPolyline(key, coordinates, walk, 3.5, WALK_Z_INDEX), isDotted: true }],
-  );
+  return paths.flatMap(({ key, line, coordinates }) => {
+    if (!line)
+      return { ...createPolyline(key, coordinates, walk, 3.5, WALK_Z_INDEX), isDotted: true };
+    const color = getLineColor(line, request.scheme);
+    const outlineColor = request.scheme === 'light' ? computeOutlineColor(line) : casing;
+    return [
+      createPolyline(key, coordinates, outlineColor, width + 2.5, HIGHLIGHT_Z_INDEX),
+      createPolyline(key, coordinates, color, width, HIGHLIGHT_Z_INDEX + 1),
+    ];
+  });
 }

@@ -45,13 +45,13 @@ function createMarkerKey(
   label: MarkerLabel | null,
   scheme: ColorScheme,
 ): string {
-  const { id, x, y, symbol, symbolFrame, place } = candidate;
+  const { id, x, y, symbol, symbolFrame } = candidate;
   const symbolKey = `${id}/${Object.values(symbol).join()}/${symbolFrame.width}/${scheme}`;
   if (symbol.type === 'location') return symbolKey;
   const key = `${symbolKey}/${(x * KEY_UNITS_PER_WORLD) | 0},${(y * KEY_UNITS_PER_WORLD) | 0}`;
   if (!label) return key;
   const { left, top, width } = label.frame;
-  return `${key}/${place?.label}/${left | 0},${top | 0},${width}`;
+  return `${key}/${label.rows.join()}/${left | 0},${top | 0},${width}`;
 }
 
 export function toMapMarker(
