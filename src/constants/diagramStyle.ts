@@ -16,7 +16,7 @@ const lightDiagramColors = {
   symbolFill: '#FFFFFF',
   symbolOutline: '#1C1C1E',
   /** Laid over the tiles behind a route. */
-  dimming: '#FDFCF9D4',
+  dimming: '#FDFCF9DB',
 };
 
 export type DiagramColors = typeof lightDiagramColors;
@@ -33,6 +33,6 @@ export const diagramColors: Record<ColorScheme, DiagramColors> = {
     secondaryLabel: themes.dark.colors.textSecondary,
     symbolFill: '#F2F2F7',
     symbolOutline: '#0C0C16',
-    dimming: '#222235D4',
+    dimming: '#222235DB',
   },
 };

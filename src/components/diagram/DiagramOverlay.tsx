@@ -1,6 +1,7 @@
 import { useContext, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
 import { MarkerSymbolView } from '@/components/map/MarkerSymbolView';
 import { ViewportContext } from '@/components/viewport/ViewportContext';
 import { ViewportMarker } from '@/components/viewport/ViewportMarker';
@@ -9,15 +10,17 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useOverlayFontScale } from '@/hooks/useOverlayFontScale';
 import type { DiagramHighlight } from '@/services/diagram/diagramHighlight';
 import { drawHighlight, drawSelection } from '@/services/diagram/diagramPolylines';
-import { projectPagePoint } from '@/services/diagram/pageGeometry';
+import { getPagePoint, projectPagePoint } from '@/services/diagram/pageGeometry';
 import { placeDiagramMarkers } from '@/services/diagram/placeDiagramMarkers';
 import { containsPoint } from '@/services/map/camera';
 import { getVisibleBounds } from '@/services/tiles/visibleTiles';
+import { getStation } from '@/services/transit/stations';
 
 import { StationName } from './StationName';
 
 /** Names are mounted this far beyond the view, in points, so that a pan reveals no gap. */
 const NAME_MARGIN = 250;
+const FLAG_FRAME = { left: -10, top: -10, width: 20, height: 20 };
 
 interface DiagramOverlayProps {
   highlight: DiagramHighlight | null;
@@ -34,6 +37,7 @@ export function DiagramOverlay({
   const viewport = useContext(ViewportContext);
   if (viewport === null) throw new Error('DiagramOverlay requires an enclosing TileViewport');
   const { zoom } = viewport.camera;
+  const viewWidth = viewport.size.width;
   const polylines = useMemo(
     () => [
       ...(highlight ? drawHighlight(highlight, zoom, scheme) : []),
@@ -41,10 +45,11 @@ export function DiagramOverlay({
     ],
     [highlight, selectedStationId, zoom, scheme],
   );
-  const { names, symbols } = useMemo(
-    () => placeDiagramMarkers(highlight, selectedStationId, zoom, fontScale),
-    [highlight, selectedStationId, zoom, fontScale],
+  const { names, badges } = useMemo(
+    () => placeDiagramMarkers(highlight, selectedStationId, { zoom, fontScale, viewWidth }),
+    [highlight, selectedStationId, zoom, fontScale, viewWidth],
   );
+  const destination = highlight?.stops.find(({ role }) => role === 'destination');
   const bounds = getVisibleBounds(viewport, NAME_MARGIN);
 
   return (
@@ -59,13 +64,23 @@ export function DiagramOverlay({
             isSelected={name.stationId === selectedStationId}
           />
         ))}
-      {symbols.map(({ symbol, point, frame }, index) => (
+      {badges.map(({ lineId, point, frame }, index) => (
         <ViewportMarker key={index} point={projectPagePoint(point)} frame={frame}>
           <View style={styles.symbol}>
-            <MarkerSymbolView symbol={symbol} size={frame.width} />
+            <MarkerSymbolView symbol={{ type: 'line', lineId }} size={frame.width} />
           </View>
         </ViewportMarker>
       ))}
+      {destination && (
+        <ViewportMarker
+          point={projectPagePoint(getPagePoint(getStation(destination.stationId)))}
+          frame={FLAG_FRAME}
+        >
+          <View style={styles.symbol}>
+            <Icon name="flag" size={12} color="onSolid" />
+          </View>
+        </ViewportMarker>
+      )}
     </>
   );
 }

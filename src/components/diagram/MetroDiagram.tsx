@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TileViewport } from '@/components/viewport/TileViewport';
 import { diagramColors } from '@/constants/diagramStyle';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useOverlayFontScale } from '@/hooks/useOverlayFontScale';
 import { useTileArchive } from '@/hooks/useTileArchive';
 import type { Place } from '@/models/place';
 import type { Route } from '@/models/route';
@@ -15,8 +16,9 @@ import {
   buildRouteHighlight,
   getDiagramAnchor,
 } from '@/services/diagram/diagramHighlight';
-import { findTappedStation } from '@/services/diagram/findTappedStation';
+import { findTappedStation, listOverlayHotspots } from '@/services/diagram/findTappedStation';
 import { unprojectToPage } from '@/services/diagram/pageGeometry';
+import { placeDiagramMarkers } from '@/services/diagram/placeDiagramMarkers';
 import type { WorldPoint } from '@/services/geo/mercator';
 import type { MapArea } from '@/services/map/camera';
 
@@ -52,6 +54,8 @@ export function MetroDiagram({
   const colors = diagramColors[useTheme().scheme];
   const { maxZoom, bounds } = useTileArchive('diagram').manifest;
   const limits = { minZoom: MIN_DIAGRAM_ZOOM, maxZoom, bounds };
+  const fontScale = useOverlayFontScale();
+  const selectedStationId = selectedPlace && getDiagramAnchor(selectedPlace).id;
   const highlight = useMemo(() => {
     if (route) return buildRouteHighlight(route);
     return highlightedLineId === null ? null : buildLineHighlight(highlightedLineId);
@@ -66,7 +70,13 @@ export function MetroDiagram({
   useImperativeHandle(ref, () => ({ zoomBy }));
 
   function handlePress(point: WorldPoint, zoom: number): void {
-    const station = findTappedStation(unprojectToPage(point), zoom);
+    const { names } = placeDiagramMarkers(highlight, selectedStationId, {
+      zoom,
+      fontScale,
+      viewWidth: area.size.width,
+    });
+    const overlayHotspots = listOverlayHotspots(highlight?.stops ?? [], names, zoom);
+    const station = findTappedStation(unprojectToPage(point), zoom, overlayHotspots);
     if (station) onSelectStation(station);
     else onPressBackground();
   }
@@ -84,10 +94,7 @@ export function MetroDiagram({
         onPress={handlePress}
       >
         {(highlight || selectedPlace) && (
-          <DiagramOverlay
-            highlight={highlight}
-            selectedStationId={selectedPlace && getDiagramAnchor(selectedPlace).id}
-          />
+          <DiagramOverlay highlight={highlight} selectedStationId={selectedStationId} />
         )}
       </TileViewport>
     </View>

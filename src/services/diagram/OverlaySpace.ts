@@ -3,16 +3,24 @@ import KDBush from 'kdbush';
 import type { PagePoint } from '@/models/diagram';
 import type { Frame } from '@/models/map';
 import type { WorldBounds } from '@/services/geo/mercator';
-import { intersectsBounds } from '@/services/map/camera';
+import { computeBounds, intersectsBounds } from '@/services/map/camera';
 
 import type { DiagramPath } from './diagramHighlight';
 
 /** In page units; less than the height of any label that is not at its printed position. */
 const PATH_SAMPLE_SPACING = 2;
 
-const indexesByPaths = new WeakMap<readonly DiagramPath[], KDBush>();
+/** The zoom and locate buttons at the right edge of the view, in points. */
+const BUTTON_COLUMN_WIDTH = 56;
 
-function indexPathSamples(paths: readonly DiagramPath[]): KDBush {
+interface PathArea {
+  sampleIndex: KDBush;
+  bounds: WorldBounds | null;
+}
+
+const areasByPaths = new WeakMap<readonly DiagramPath[], PathArea>();
+
+function measurePaths(paths: readonly DiagramPath[]): PathArea {
   const samples: PagePoint[] = [];
   for (const { points } of paths) {
     points.slice(1).forEach((end, index) => {
@@ -25,20 +33,24 @@ function indexPathSamples(paths: readonly DiagramPath[]): KDBush {
   }
   const index = new KDBush(samples.length);
   for (const { x, y } of samples) index.add(x, y);
-  return index.finish();
+  return {
+    sampleIndex: index.finish(),
+    bounds: samples.length > 0 ? computeBounds(samples) : null,
+  };
 }
 
 /** Tracks the area that an overlay takes at one zoom. A frame is in points from its page point. */
 export class OverlaySpace {
   private readonly reservedBounds: WorldBounds[] = [];
-  private readonly pathIndex: KDBush;
+  private readonly pathArea: PathArea;
 
   constructor(
     paths: readonly DiagramPath[],
     private readonly pageScale: number,
+    private readonly viewWidth: number,
   ) {
-    this.pathIndex = indexesByPaths.get(paths) ?? indexPathSamples(paths);
-    indexesByPaths.set(paths, this.pathIndex);
+    this.pathArea = areasByPaths.get(paths) ?? measurePaths(paths);
+    areasByPaths.set(paths, this.pathArea);
   }
 
   reserve(point: PagePoint, frame: Frame): void {
@@ -52,7 +64,16 @@ export class OverlaySpace {
 
   crossesPath(point: PagePoint, frame: Frame): boolean {
     const { minX, minY, maxX, maxY } = this.toBounds(point, frame);
-    return this.pathIndex.range(minX, minY, maxX, maxY).length > 0;
+    return this.pathArea.sampleIndex.range(minX, minY, maxX, maxY).length > 0;
+  }
+
+  /** False if the paths fit in the view, and its edge or its buttons then hide part of `frame`. */
+  isInFramedView(point: PagePoint, { left, width }: Frame): boolean {
+    const { bounds } = this.pathArea;
+    if (!bounds || (bounds.maxX - bounds.minX) * this.pageScale > this.viewWidth) return true;
+    const offsetX = (point.x - (bounds.minX + bounds.maxX) / 2) * this.pageScale;
+    const viewLeft = this.viewWidth / 2 + offsetX + left;
+    return viewLeft >= 0 && viewLeft + width <= this.viewWidth - BUTTON_COLUMN_WIDTH;
   }
 
   private toBounds({ x, y }: PagePoint, { left, top, width, height }: Frame): WorldBounds {

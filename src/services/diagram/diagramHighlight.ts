@@ -20,18 +20,15 @@ export interface DiagramPath {
   points: PagePoint[];
 }
 
-export interface DiagramStop {
-  stationId: string;
-  /** The line that calls at an intermediate stop. Null at an end or a transfer. */
-  passingLine: Line | null;
-}
+/** A `key` stop is a terminus, a route's origin or a transfer. */
+export type DiagramStop =
+  | { stationId: string; role: 'key' | 'destination' }
+  | { stationId: string; role: 'intermediate'; line: Line };
 
 export interface DiagramHighlight {
   paths: DiagramPath[];
   /** Never empty. One per station, ends and transfers first. */
   stops: DiagramStop[];
-  /** The last station of a route. */
-  destinationId: string | null;
 }
 
 /** Returns the station that stands for `place` on the diagram. */
@@ -53,19 +50,22 @@ function tracePath(line: Line, tracks: readonly Track[]): DiagramPath {
   return { line, points };
 }
 
+export function toKeyStop(stationId: string): DiagramStop {
+  return { stationId, role: 'key' };
+}
+
+/** The last of `keyStops` for a station gives its role. */
 function listStops(
-  keyStationIds: readonly string[],
+  keyStops: readonly DiagramStop[],
   rides: readonly Pick<RideLeg, 'lineId' | 'stationIds'>[],
 ): DiagramStop[] {
-  const linesByStationId = new Map<string, Line | null>(
-    keyStationIds.map((stationId) => [stationId, null]),
-  );
+  const stopsById = new Map(keyStops.map((stop) => [stop.stationId, stop]));
   for (const { lineId, stationIds } of rides) {
-    for (const stationId of stationIds) {
-      if (!linesByStationId.has(stationId)) linesByStationId.set(stationId, getLine(lineId));
+    for (const stationId of stationIds.filter((id) => !stopsById.has(id))) {
+      stopsById.set(stationId, { stationId, role: 'intermediate', line: getLine(lineId) });
     }
   }
-  return Array.from(linesByStationId, ([stationId, passingLine]) => ({ stationId, passingLine }));
+  return [...stopsById.values()];
 }
 
 /** The diagram has no streets: a route made on foot joins the stations nearest to its ends. */
@@ -88,14 +88,14 @@ export function buildRouteHighlight({ legs, originPlace, destPlace }: Route): Di
       line: null,
       points: stationIds.map((id) => getPagePoint(getStation(id))),
     }));
-  const keyStationIds = stationLegs.flatMap(({ stationIds }) => stationIds);
+  const keyStops = stationLegs.flatMap(({ stationIds }) => stationIds.map(toKeyStop));
+  const { stationId } = keyStops[keyStops.length - 1];
   return {
     paths: [
       ...walks,
       ...rides.map((ride) => tracePath(getLine(ride.lineId), listRideTracks(ride))),
     ],
-    stops: listStops(keyStationIds, rides),
-    destinationId: keyStationIds[keyStationIds.length - 1],
+    stops: listStops([...keyStops, { stationId, role: 'destination' }], rides),
   };
 }
 
@@ -104,7 +104,8 @@ export function buildLineHighlight(lineId: string): DiagramHighlight {
   const chains = chainTracks(listTracks().filter((track) => track.lineId === lineId));
   return {
     paths: chains.map((chain) => tracePath(line, chain)),
-    stops: listStops(listTerminusIds(line), [{ lineId, stationIds: line.stationSequence.flat() }]),
-    destinationId: null,
+    stops: listStops(listTerminusIds(line).map(toKeyStop), [
+      { lineId, stationIds: line.stationSequence.flat() },
+    ]),
   };
 }

@@ -3,8 +3,15 @@ import type { DiagramStation, PagePoint, RoundedShape } from '@/models/diagram';
 import type { Station } from '@/models/transit';
 import { getStation } from '@/services/transit/stations';
 
-import { findPrintedLabel, listDiagramStations } from './diagramData';
-import { getPageScale, measureShapeDistance } from './pageGeometry';
+import { findPrintedLabel, getDiagramStation, listDiagramStations } from './diagramData';
+import type { DiagramStop } from './diagramHighlight';
+import { getPageScale, listCorners, measureShapeDistance } from './pageGeometry';
+import type { NameMarker } from './placeDiagramMarkers';
+
+interface Hotspot {
+  stationId: string;
+  shape: RoundedShape;
+}
 
 /** No label reaches farther from its station, in font sizes. */
 const MAX_LABEL_REACH = 25;
@@ -14,12 +21,12 @@ const MAX_SYMBOL_REACH = 20;
 const MIN_ZOOM_WITH_ALL_SYMBOLS = 2.5;
 
 /** Lists what is drawn of `station`; nothing if all of it is farther than `radius` from `point`. */
-function listHotspots(
+function listPrintedHotspots(
   station: DiagramStation,
   zoom: number,
   point: PagePoint,
   radius: number,
-): RoundedShape[] {
+): Hotspot[] {
   const { symbol } = station;
   const label = findPrintedLabel(station, zoom);
   if (!label && zoom < MIN_ZOOM_WITH_ALL_SYMBOLS) return [];
@@ -30,22 +37,53 @@ function listHotspots(
     points: [start, end],
     radius: label.fontSize / 2,
   }));
-  return [symbol, ...(rows ?? [])];
+  return [symbol, ...(rows ?? [])].map((shape) => ({ stationId: station.id, shape }));
 }
 
-/** Returns the station whose symbol or name is nearest to `point`, within half a touch target. */
-export function findTappedStation(point: PagePoint, zoom: number): Station | null {
+/** Lists the symbols of `stops` and the `names` that the app draws over the tiles. */
+export function listOverlayHotspots(
+  stops: readonly DiagramStop[],
+  names: readonly NameMarker[],
+  zoom: number,
+): Hotspot[] {
+  const scale = getPageScale(zoom);
+  const nameHotspots = names.map(({ stationId, point, frame }) => {
+    const [left, right] = [frame.left, frame.left + frame.width].map((x) => point.x + x / scale);
+    const [top, bottom] = [frame.top, frame.top + frame.height].map((y) => point.y + y / scale);
+    return { stationId, shape: { points: listCorners(left, top, right, bottom), radius: 0 } };
+  });
+  return [
+    ...stops.map(({ stationId }) => ({ stationId, shape: getDiagramStation(stationId).symbol })),
+    ...nameHotspots,
+  ];
+}
+
+function findNearestHotspot(
+  hotspots: readonly Hotspot[],
+  point: PagePoint,
+  maxDistance: number,
+): Hotspot | undefined {
+  return hotspots
+    .map((hotspot) => ({ ...hotspot, distance: measureShapeDistance(hotspot.shape, point) }))
+    .filter(({ distance }) => distance <= maxDistance)
+    .sort((first, second) => first.distance - second.distance)[0];
+}
+
+/**
+ * Returns the station whose symbol or name is nearest to `point`, within half a touch target.
+ * `overlayHotspots` hide what is printed under them.
+ */
+export function findTappedStation(
+  point: PagePoint,
+  zoom: number,
+  overlayHotspots: readonly Hotspot[] = [],
+): Station | null {
   const tapRadius = MIN_TARGET_SIZE / 2 / getPageScale(zoom);
-  let nearestId: string | null = null;
-  let nearestDistance = tapRadius;
-  for (const station of listDiagramStations()) {
-    for (const hotspot of listHotspots(station, zoom, point, tapRadius)) {
-      const distance = measureShapeDistance(hotspot, point);
-      if (distance < nearestDistance) {
-        nearestId = station.id;
-        nearestDistance = distance;
-      }
-    }
-  }
-  return nearestId === null ? null : getStation(nearestId);
+  const printedHotspots = listDiagramStations().flatMap((station) =>
+    listPrintedHotspots(station, zoom, point, tapRadius),
+  );
+  const hotspot =
+    findNearestHotspot(overlayHotspots, point, 0) ??
+    findNearestHotspot([...overlayHotspots, ...printedHotspots], point, tapRadius);
+  return hotspot ? getStation(hotspot.stationId) : null;
 }

@@ -55,3 +55,12 @@ export function measureShapeDistance(shape: RoundedShape, point: PagePoint): num
 export function getPageScale(zoom: number): number {
   return getWorldSize(zoom) / DIAGRAM_PAGE_SIZE;
 }
+
+export function listCorners(left: number, top: number, right: number, bottom: number): PagePoint[] {
+  return [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ];
+}

@@ -1,15 +1,19 @@
-/** Places the names, line badges and pin of a highlight or a selection. Lengths are in points. */
-import { PIN_FRAME } from '@/constants/mapStyle';
+/** Places the names and line badges of a highlight or a selection. Lengths are in points. */
 import type { PagePoint } from '@/models/diagram';
-import type { Frame, MarkerSymbol } from '@/models/map';
-import { computeBounds } from '@/services/map/camera';
-import { createBadgeCandidate } from '@/services/map/markerCandidates';
+import type { Frame } from '@/models/map';
+import { getBadgeFrame } from '@/services/map/markerCandidates';
 import { getStation } from '@/services/transit/stations';
 
-import { findPrintedLabel, getDiagramStation } from './diagramData';
-import type { DiagramHighlight, DiagramPath, DiagramStop } from './diagramHighlight';
+import { chooseOverlayName, type OverlayContext } from './chooseOverlayName';
+import { getDiagramStation } from './diagramData';
+import {
+  toKeyStop,
+  type DiagramHighlight,
+  type DiagramPath,
+  type DiagramStop,
+} from './diagramHighlight';
 import { getStopRadius } from './diagramPolylines';
-import { listNamesAround, tracePrintedName, type OverlayName } from './overlayNames';
+import type { OverlayName } from './overlayNames';
 import { OverlaySpace } from './OverlaySpace';
 import { getPagePoint, getPageScale } from './pageGeometry';
 
@@ -18,73 +22,39 @@ export interface NameMarker extends OverlayName {
   point: PagePoint;
 }
 
-interface SymbolMarker {
-  symbol: MarkerSymbol;
+interface BadgeMarker {
+  lineId: string;
   point: PagePoint;
   frame: Frame;
 }
 
-interface DiagramMarkers {
-  names: NameMarker[];
-  symbols: SymbolMarker[];
-}
+/** A printed name at a corner of a round symbol reaches into its bounding square. */
+const SYMBOL_CORE_RATIO = 0.7;
 
-const NAME_GAP = 2;
-const KEY_FONT_SIZE = 12;
-const PASSING_FONT_SIZE = 10;
-/** A smaller printed name is set again, larger, for an end, a transfer or the selection. */
-const MIN_KEY_FONT_SIZE = 9.5;
-/** Below this zoom, intermediate stops are too close together for a name to point at one. */
-const MIN_PASSING_NAME_ZOOM = 2.5;
-/** A name at a corner of a round symbol reaches into its bounding square. */
-const SYMBOL_CORE_RATIO = 0.6;
-
-/** Returns the frame of a stop's symbol, with the gap that a name keeps from it. */
-function measureStop(stop: DiagramStop, zoom: number): Frame {
-  const { minX, minY, maxX, maxY } = computeBounds(getDiagramStation(stop.stationId).symbol.points);
-  const diameter = 2 * (getStopRadius(stop, zoom) + NAME_GAP);
-  const width = (maxX - minX) * getPageScale(zoom) + diameter;
-  const height = (maxY - minY) * getPageScale(zoom) + diameter;
-  return { left: -width / 2, top: -height / 2, width, height };
-}
-
-/** Prefers the printed position, so that the name does not show twice. */
-function chooseName(
-  stop: DiagramStop,
-  zoom: number,
-  fontScale: number,
-  space: OverlaySpace,
-): OverlayName | undefined {
-  const station = getStation(stop.stationId);
-  const point = getPagePoint(station);
-  const isKeyStop = stop.passingLine === null;
-  if (!isKeyStop && zoom < MIN_PASSING_NAME_ZOOM) return undefined;
-  const isVacant = ({ frame }: OverlayName): boolean => !space.isReserved(point, frame);
-
-  const label = findPrintedLabel(getDiagramStation(station.id), zoom);
-  const printedName = label && tracePrintedName(label, point, getPageScale(zoom));
-  if (
-    printedName &&
-    isVacant(printedName) &&
-    (!isKeyStop || printedName.fontSize >= MIN_KEY_FONT_SIZE * fontScale)
-  ) {
-    return printedName;
+function placeNames(stops: readonly DiagramStop[], context: OverlayContext): NameMarker[] {
+  const { space, zoom } = context;
+  for (const stop of stops) {
+    const size = 2 * SYMBOL_CORE_RATIO * getStopRadius(stop, zoom);
+    for (const point of getDiagramStation(stop.stationId).symbol.points) {
+      space.reserve(point, { left: -size / 2, top: -size / 2, width: size, height: size });
+    }
   }
-
-  const fontSize = (isKeyStop ? KEY_FONT_SIZE : PASSING_FONT_SIZE) * fontScale;
-  const names = listNamesAround(measureStop(stop, zoom), station.name, fontSize, isKeyStop);
-  const clearName = names.find((name) => !space.crossesPath(point, name.frame) && isVacant(name));
-  return isKeyStop ? (clearName ?? names.find(isVacant)) : clearName;
+  return stops.flatMap((stop) => {
+    const name = chooseOverlayName(stop, context);
+    if (!name) return [];
+    const point = getPagePoint(getStation(stop.stationId));
+    space.reserve(point, name.frame);
+    return { ...name, stationId: stop.stationId, point };
+  });
 }
 
 /** Puts the badge in the middle of the longest straight run that has room for it. */
 function placeBadge(
   { line, points }: DiagramPath,
-  fontScale: number,
-  space: OverlaySpace,
-): SymbolMarker[] {
+  { space, fontScale }: OverlayContext,
+): BadgeMarker[] {
   if (!line) return [];
-  const { symbol, symbolFrame: frame } = createBadgeCandidate(points[0], line, 0, fontScale);
+  const frame = getBadgeFrame(line, fontScale);
   const run = points
     .slice(1)
     .map((end, index) => {
@@ -98,48 +68,29 @@ function placeBadge(
     .find(({ middle }) => !space.isReserved(middle, frame));
   if (!run) return [];
   space.reserve(run.middle, frame);
-  return [{ symbol, point: run.middle, frame }];
+  return [{ lineId: line.id, point: run.middle, frame }];
 }
 
+/** What is placed first keeps its area: the selection, key stops, badges, then the other stops. */
 export function placeDiagramMarkers(
   highlight: DiagramHighlight | null,
   selectedStationId: string | null,
-  zoom: number,
-  fontScale: number,
-): DiagramMarkers {
-  const { paths = [], stops = [], destinationId = null } = highlight ?? {};
-  const space = new OverlaySpace(paths, getPageScale(zoom));
-  const locateStation = (stationId: string): PagePoint => getPagePoint(getStation(stationId));
+  { zoom, fontScale, viewWidth }: { zoom: number; fontScale: number; viewWidth: number },
+): { names: NameMarker[]; badges: BadgeMarker[] } {
+  const { paths, stops } = highlight ?? { paths: [], stops: [] };
+  const context = {
+    zoom,
+    fontScale,
+    space: new OverlaySpace(paths, getPageScale(zoom), viewWidth),
+  };
+  const listStops = (role: DiagramStop['role']): DiagramStop[] =>
+    stops.filter((stop) => stop.role === role && stop.stationId !== selectedStationId);
 
-  function placeNames(namedStops: DiagramStop[]): NameMarker[] {
-    for (const stop of namedStops) {
-      const size = 2 * SYMBOL_CORE_RATIO * getStopRadius(stop, zoom);
-      const frame = { left: -size / 2, top: -size / 2, width: size, height: size };
-      for (const point of getDiagramStation(stop.stationId).symbol.points)
-        space.reserve(point, frame);
-    }
-    return namedStops.flatMap((stop) => {
-      const { stationId } = stop;
-      const name = chooseName(stop, zoom, fontScale, space);
-      if (!name) return [];
-      space.reserve(locateStation(stationId), name.frame);
-      return { ...name, stationId, point: locateStation(stationId) };
-    });
-  }
-
-  const symbols: SymbolMarker[] = [];
-  if (destinationId !== null) {
-    const point = locateStation(destinationId);
-    symbols.push({ symbol: { type: 'pin', category: 'destination' }, point, frame: PIN_FRAME });
-    // The tip is narrow, so a name may sit beside it.
-    space.reserve(point, { ...PIN_FRAME, height: PIN_FRAME.width });
-  }
-  const otherStops = stops.filter(({ stationId }) => stationId !== selectedStationId);
-  const keyNames = placeNames([
-    ...(selectedStationId === null ? [] : [{ stationId: selectedStationId, passingLine: null }]),
-    ...otherStops.filter(({ passingLine }) => passingLine === null),
-  ]);
-  symbols.push(...paths.flatMap((path) => placeBadge(path, fontScale, space)));
-  const passingNames = placeNames(otherStops.filter(({ passingLine }) => passingLine !== null));
-  return { names: [...passingNames, ...keyNames], symbols };
+  const selectedStops = selectedStationId === null ? [] : [toKeyStop(selectedStationId)];
+  const keyNames = placeNames(
+    [...selectedStops, ...listStops('destination'), ...listStops('key')],
+    context,
+  );
+  const badges = paths.flatMap((path) => placeBadge(path, context));
+  return { names: [...placeNames(listStops('intermediate'), context), ...keyNames], badges };
 }
