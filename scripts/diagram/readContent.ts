@@ -12,6 +12,14 @@ import { toPagePoint } from './style';
 
 const coordinateSchema = z.number().min(-24).max(744);
 const radiusSchema = z.number().min(0).max(100);
+const printedTextSchema = z
+  .string()
+  .trim()
+  .normalize()
+  .regex(
+    /^[\p{Script=Latin}\d\p{P} ]+$/u,
+    'must hold only Latin letters, digits, punctuation and spaces',
+  );
 
 export const pointSchema = z
   .tuple([coordinateSchema, coordinateSchema])
@@ -40,7 +48,7 @@ const backgroundSchema = z.strictObject({
   city: pathSchema,
   rivers: z.array(z.strictObject({ width: radiusSchema, path: pathSchema })),
   riverLabels: z.array(
-    z.strictObject({ text: z.string().min(1), point: pointSchema, angle: z.number() }),
+    z.strictObject({ text: printedTextSchema, point: pointSchema, angle: z.number() }),
   ),
   legendPoint: pointSchema,
 });
@@ -62,8 +70,8 @@ const stationSchema = referenceSchema.extend({
   symbol: z
     .strictObject({ radius: radiusSchema, points: z.array(pointSchema).min(1).max(2) })
     .optional(),
-  labelText: z.string().trim().min(1).optional(),
-  overviewText: z.string().trim().min(1).optional(),
+  labelText: printedTextSchema.optional(),
+  overviewText: printedTextSchema.optional(),
   labelSide: z.enum(['E', 'SE', 'S', 'SW', 'W', 'NW', 'N', 'NE']).optional(),
   isAirport: z.boolean().optional(),
 });

@@ -5,6 +5,7 @@ import { diagram as frenchTexts } from '@/i18n/fr/diagram';
 import type { PagePoint, RoundedShape } from '@/models/diagram';
 import type { ColorScheme } from '@/models/settings';
 import { TRANSIT_MODES, type Line, type TransitMode } from '@/models/transit';
+import { listCorners } from '@/services/diagram/pageGeometry';
 import { listLines } from '@/services/transit/lines';
 
 import { offsetPoint } from '../geometry/shapes';
@@ -37,13 +38,7 @@ export function getLegendShape({ x, y }: PagePoint): RoundedShape {
   const margin = PADDING - CORNER_RADIUS;
   const [left, right] = [x - margin, x + CONTENT_WIDTH + margin];
   const [top, bottom] = [y - margin, y + (COLUMNS[0].length + 1) * ROW_HEIGHT + margin];
-  const points = [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-  ];
-  return { points, radius: CORNER_RADIUS };
+  return { points: listCorners(left, top, right, bottom), radius: CORNER_RADIUS };
 }
 
 function getSampleLine(mode: TransitMode): Line {

@@ -3,14 +3,14 @@ import { diagramColors } from '@/constants/diagramStyle';
 import type { PagePoint, RoundedShape } from '@/models/diagram';
 import type { ColorScheme } from '@/models/settings';
 import type { Line } from '@/models/transit';
-import { getStrokeColor } from '@/services/diagram/getStrokeColor';
+import { getLineColor } from '@/services/map/lineColors';
 
 import { offsetPoint } from '../geometry/shapes';
 import { ARROW_RADIUS, CONNECTOR_WIDTH, LINE_WIDTHS, SYMBOL_OUTLINE_WIDTH } from '../style';
 import { drawPolygon, drawShape, drawStroke, type Graphic } from './svg';
 
 /** The gap that a line leaves on each side, in the lines that it crosses over. */
-const CASING_WIDTH = 0.12;
+const CASING_WIDTH = 0.16;
 const TRAIN_CORE_RATIO = 0.36;
 
 /** Trains are hollow and shuttles dashed, so that metro and RER lines lead. */
@@ -26,13 +26,13 @@ export function drawLine(
   const hollowPaths = line.mode === 'train' ? paths : [];
   return [
     ...paths.map((path) => drawStroke(path, city, width + 2 * CASING_WIDTH)),
-    ...paths.map((path) => drawStroke(path, getStrokeColor(line, scheme), width, dashes)),
+    ...paths.map((path) => drawStroke(path, getLineColor(line, scheme), width, dashes)),
     ...hollowPaths.map((path) => drawStroke(path, city, width * TRAIN_CORE_RATIO)),
   ];
 }
 
 export function drawStop(symbol: RoundedShape, line: Line, scheme: ColorScheme): Graphic[] {
-  const dot = drawShape(symbol, getStrokeColor(line, scheme));
+  const dot = drawShape(symbol, getLineColor(line, scheme));
   if (line.mode !== 'rer' && line.mode !== 'train') return [dot];
   return [dot, drawShape(symbol, diagramColors[scheme].symbolFill, symbol.radius / 2)];
 }
@@ -68,5 +68,5 @@ export function drawArrow(
   const corners = [0, 125, 235].map((offset) =>
     offsetPoint(center, angle + offset, ARROW_RADIUS * scale),
   );
-  return drawPolygon(corners, getStrokeColor(line, scheme));
+  return drawPolygon(corners, getLineColor(line, scheme));
 }

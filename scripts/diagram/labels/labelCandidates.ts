@@ -75,7 +75,7 @@ const GAPS = [
 ];
 const GAP_ITERATION_COUNT = 3;
 /** Per font size of distance, for a name that its own badges push away from the symbol. */
-const TEXT_DISTANCE_COST = 2;
+const TEXT_DISTANCE_COST = 3.5;
 
 function placeItems(
   block: LabelBlock,

@@ -4,7 +4,7 @@ import { getLegendShape } from '../draw/drawLegend';
 import { ShapeIndex } from '../geometry/ShapeIndex';
 import { measureGap } from '../geometry/shapes';
 import type { NetworkLayout, StationNode } from '../layout/layOutNetwork';
-import { indexArtwork, indexSymbols } from '../layout/obstacles';
+import { indexArtwork, indexLineSamples, indexSymbols } from '../layout/obstacles';
 import type { LabelContent } from './labelBlocks';
 import { generateLabelCandidates, takeCandidates, type PlacedLabel } from './labelCandidates';
 
@@ -14,7 +14,8 @@ const MIN_LABEL_GAP = 0.5;
 const MAX_SYMBOL_GAP = 0.5;
 const MIN_CLEARANCE = 0.08;
 
-const LINE_CROSSING_COST = 3;
+/** Per font size of line length under a name. */
+const HIDDEN_LINE_COST = 2.5;
 const HIDDEN_INTERCHANGE_COST = 3;
 
 function getLabelContent({ station, override }: StationNode, fontSize: number): LabelContent {
@@ -37,6 +38,7 @@ export function placeOverviewLabels(
   fontSize: number,
 ): PlacedLabel[] {
   const artwork = indexArtwork(layout);
+  const lineSamples = indexLineSamples(layout);
   const interchanges = indexSymbols(layout.nodes.filter((node) => node.isInterchange));
   const reservedSymbols = indexSymbols(majorNodes);
   const names = new ShapeIndex<true>();
@@ -47,7 +49,7 @@ export function placeOverviewLabels(
     reservedSymbols.listNear(shapes, MIN_LABEL_GAP * fontSize).filter((other) => other !== node)
       .length;
   const computeCoverCost = ({ shapes }: PlacedLabel): number =>
-    LINE_CROSSING_COST * artwork.listNear(shapes, clearance).length +
+    (HIDDEN_LINE_COST * lineSamples.listNear(shapes, clearance).length) / fontSize +
     HIDDEN_INTERCHANGE_COST * interchanges.listNear(shapes, clearance).length;
 
   function isAllowed({ node, shapes }: PlacedLabel): boolean {

@@ -31,15 +31,12 @@ export interface NetworkLayout {
   arrows: Arrow[];
 }
 
-/** A terminus is the end of the rails, or a signed destination at the end of a branch. */
+/** A few trains run past the signed terminus, to the end of the rails. Both get a badge. */
 function isTerminus(line: Line, { id, name }: Station, tracks: readonly DiagramTrack[]): boolean {
   const adjacentTracks = tracks.filter(
     (track) => track.lineId === line.id && (track.fromStationId === id || track.toStationId === id),
   );
-  const isBranchEnd = line.stationSequence.some(
-    (branch) => branch[0] === id || branch.at(-1) === id,
-  );
-  return adjacentTracks.length === 1 || (isBranchEnd && line.terminusNames.includes(name));
+  return adjacentTracks.length === 1 || line.terminusNames.includes(name);
 }
 
 function buildNode(

@@ -1,6 +1,8 @@
 /** Spatial indexes of what labels avoid. */
+import type { PagePoint } from '@/models/diagram';
 import { getLine } from '@/services/transit/lines';
 
+import { measureLine } from '../../tiles/geometry';
 import { getLegendShape } from '../draw/drawLegend';
 import { ShapeIndex } from '../geometry/ShapeIndex';
 import { listStrokeShapes, offsetPoint } from '../geometry/shapes';
@@ -42,5 +44,18 @@ export function indexRivers({ background }: NetworkLayout): ShapeIndex<string> {
   const index = new ShapeIndex<string>();
   for (const { path, width } of background.rivers)
     index.insert(listStrokeShapes(path, width), 'a river');
+  return index;
+}
+
+/** Indexes one point per page unit along each line. */
+export function indexLineSamples({ tracks }: NetworkLayout): ShapeIndex<PagePoint> {
+  const index = new ShapeIndex<PagePoint>();
+  for (const { lineId, points } of tracks) {
+    const path = measureLine(points);
+    for (let distance = 0.5; distance < path.length; distance += 1) {
+      const point = path.getPointAt(distance);
+      index.insert([{ points: [point], radius: LINE_WIDTHS[getLine(lineId).mode] / 2 }], point);
+    }
+  }
   return index;
 }
