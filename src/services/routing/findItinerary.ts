@@ -14,6 +14,7 @@ export interface Itinerary {
 }
 
 export interface ItineraryQuery {
+  /** Both lists start with the nearest station. */
   originStations: NearbyStation[];
   destinationStations: NearbyStation[];
   blockedVertices: Uint8Array;
@@ -44,10 +45,12 @@ export function findItinerary({
     stations: NearbyStation[],
     side: keyof VertexPair,
   ): (PathEnd & NearbyStation)[] {
+    // Costs are 32-bit, so they count from the nearest station: a walk from Sydney overflows.
+    const nearestMinutes = stations[0].walkMinutes;
     return stations.map((nearby) => ({
       ...nearby,
       vertexIndex: graph.verticesByStationId.get(nearby.station.id)![side],
-      cost: convertSecondsToCost(nearby.walkMinutes * 60 * walkCostFactor),
+      cost: convertSecondsToCost((nearby.walkMinutes - nearestMinutes) * 60 * walkCostFactor),
     }));
   }
 

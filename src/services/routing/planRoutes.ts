@@ -3,9 +3,15 @@ import { computeDistanceMeters } from '@/services/geo/distance';
 
 import { buildWalkLegs } from './buildLegs';
 import { findAlternatives, type Candidate } from './findAlternatives';
-import { countTransfers, findItinerary, sumLegMinutes, type Itinerary } from './findItinerary';
+import {
+  countTransfers,
+  findItinerary,
+  sumLegMinutes,
+  type Itinerary,
+  type ItineraryQuery,
+} from './findItinerary';
 import { findBlockingRestrictions, markBlockedVertices } from './restrictions';
-import { listAccessStations } from './stationAccess';
+import { EXTENDED_RADIUS_METERS, listAccessStations, USUAL_RADIUS_METERS } from './stationAccess';
 
 export { prepareRouting } from './prepareRouting';
 
@@ -29,31 +35,19 @@ function buildOptions(
   }));
 }
 
-/**
- * Plans the best route, between the stations nearest to the two places, and up to three others.
- * When a restriction blocks the best route, the fastest of the others takes its position.
- */
-export function planRoutes(request: RouteRequest): RoutePlan {
-  const originStations = listAccessStations(request.origin, request.isAccessibleOnly);
-  const destinationStations = listAccessStations(request.destination, request.isAccessibleOnly);
-  const directWalk = buildDirectWalk(request);
-  if (originStations[0].station === destinationStations[0].station) {
-    const routes = buildOptions(request, [{ ...directWalk, reason: 'best' }]);
-    return { status: 'already_there', routes };
-  }
-
-  const query = {
-    originStations,
-    destinationStations,
+function buildQuery(request: RouteRequest, radiusMeters: number): ItineraryQuery {
+  const { origin, destination, isAccessibleOnly } = request;
+  return {
+    originStations: listAccessStations(origin, radiusMeters, isAccessibleOnly),
+    destinationStations: listAccessStations(destination, radiusMeters, isAccessibleOnly),
     blockedVertices: markBlockedVertices(request),
   };
-  const best = findItinerary({
-    ...query,
-    originStations: originStations.slice(0, 1),
-    destinationStations: destinationStations.slice(0, 1),
-  });
-  const candidates = findAlternatives(query, best, directWalk);
-  if (best !== null) candidates.unshift({ ...best, reason: 'best' });
+}
+
+/** For a request whose restrictions block every station within the usual radius. */
+function planFromFartherStations(request: RouteRequest): RoutePlan {
+  const query = buildQuery(request, EXTENDED_RADIUS_METERS);
+  const candidates = findAlternatives(query, null, buildDirectWalk(request));
   if (candidates.length > 0) return { status: 'found', routes: buildOptions(request, candidates) };
 
   const blockingRestrictions = findBlockingRestrictions(
@@ -62,4 +56,25 @@ export function planRoutes(request: RouteRequest): RoutePlan {
       findItinerary({ ...query, blockedVertices: markBlockedVertices(restrictions) }) !== null,
   );
   return { status: 'blocked', blockingRestrictions };
+}
+
+/**
+ * Plans the best route, between the stations nearest to the two places, and up to three others.
+ * When a restriction blocks the best route, the fastest of the others takes its position.
+ */
+export function planRoutes(request: RouteRequest): RoutePlan {
+  const query = buildQuery(request, USUAL_RADIUS_METERS);
+  const originStations = query.originStations.slice(0, 1);
+  const destinationStations = query.destinationStations.slice(0, 1);
+  const directWalk = buildDirectWalk(request);
+  if (originStations[0].station === destinationStations[0].station) {
+    const routes = buildOptions(request, [{ ...directWalk, reason: 'best' }]);
+    return { status: 'already_there', routes };
+  }
+
+  const best = findItinerary({ ...query, originStations, destinationStations });
+  const candidates = findAlternatives(query, best, directWalk);
+  if (best !== null) candidates.unshift({ ...best, reason: 'best' });
+  if (candidates.length === 0) return planFromFartherStations(request);
+  return { status: 'found', routes: buildOptions(request, candidates) };
 }

@@ -4,11 +4,11 @@ import { runInSlices, yieldToEventLoop, type SlicedTask } from '@/utils/runInSli
 
 import { getInaccessibleVertices } from './restrictions';
 import { prepareRoutingGraph } from './routingGraph';
-import { listAccessStations } from './stationAccess';
+import { listAccessStations, USUAL_RADIUS_METERS } from './stationAccess';
 
 /** Each of these builds a lookup table on its first call. */
 function* buildLookupTables(): SlicedTask<void> {
-  listAccessStations(toStationPlace(listStations()[0]), false);
+  listAccessStations(toStationPlace(listStations()[0]), USUAL_RADIUS_METERS, false);
   yield;
   getExpressEdgesByStationId();
   yield;

@@ -1,35 +1,35 @@
 import type { Place } from '@/models/place';
-import { findPoi } from '@/services/pois/pois';
+import { findPlacePoi, findPlaceStation } from '@/services/places/placeReference';
 import { listLinkedStations } from '@/services/transit/links';
 import { findNearestStation, listStationsWithin } from '@/services/transit/nearestStation';
 import type { NearbyStation } from '@/services/transit/stationIndex';
-import { findStation } from '@/services/transit/stations';
 
-const MAX_OTHER_STATION_METERS = 800;
-/** A day trip starts from any station of its town, such as the three of Versailles. */
-const MAX_DAY_TRIP_STATION_METERS = 2500;
-
-function getAccessRadiusMeters({ kind, refId }: Place): number {
-  const poi = kind === 'poi' && refId ? findPoi(refId) : undefined;
-  return poi?.category === 'day_trip' ? MAX_DAY_TRIP_STATION_METERS : MAX_OTHER_STATION_METERS;
-}
+export const USUAL_RADIUS_METERS = 800;
+/** Reaches every station of a town, such as the three of Versailles. */
+export const EXTENDED_RADIUS_METERS = 2500;
 
 /**
  * Returns the stations where a route from or to `place` can start or end. The first is the place
- * itself when it is a station, or else the nearest one. The others are within walking distance.
+ * itself when it is a station, or else the nearest one. The others are within `radiusMeters`,
+ * except that a station always has the usual radius and a day trip the extended one.
  */
-export function listAccessStations(place: Place, isAccessibleOnly: boolean): NearbyStation[] {
-  const nearbyStations = listStationsWithin(place, getAccessRadiusMeters(place));
-  const station = place.kind === 'station' && place.refId ? findStation(place.refId) : undefined;
+export function listAccessStations(
+  place: Place,
+  radiusMeters: number,
+  isAccessibleOnly: boolean,
+): NearbyStation[] {
+  const station = findPlaceStation(place);
   if (station === undefined) {
-    return nearbyStations.length > 0 ? nearbyStations : [findNearestStation(place)];
+    const isDayTrip = findPlacePoi(place)?.category === 'day_trip';
+    const stations = listStationsWithin(place, isDayTrip ? EXTENDED_RADIUS_METERS : radiusMeters);
+    return stations.length > 0 ? stations : [findNearestStation(place)];
   }
 
   // A straight line to a linked station only understates the link's published time, unless the
   // rider needs the street because the link may have stairs.
   const excludedStations = [station, ...(isAccessibleOnly ? [] : listLinkedStations(station.id))];
-  return [
-    { station, distanceMeters: 0, walkMinutes: 0 },
-    ...nearbyStations.filter((nearby) => !excludedStations.includes(nearby.station)),
-  ];
+  const otherStations = listStationsWithin(place, USUAL_RADIUS_METERS).filter(
+    (nearby) => !excludedStations.includes(nearby.station),
+  );
+  return [{ station, distanceMeters: 0, walkMinutes: 0 }, ...otherStations];
 }

@@ -4,6 +4,7 @@ import { toStationPlace } from '@/services/transit/stations';
 import { getLineByName, getStationByName } from '../../support/network';
 import { getPoiPlace } from '../../support/places';
 import {
+  createPositionPlace,
   findBestRoute,
   listRides,
   listTripRoutes,
@@ -74,6 +75,13 @@ describe('fewer transfers', () => {
   });
 });
 
+it.each([
+  ['Sydney', { lat: -33.87, lon: 151.21 }],
+  ['Auckland', { lat: -36.85, lon: 174.76 }],
+])('plans from a position as far away as %s', (_, coordinate) => {
+  expect(findBestRoute(createPositionPlace(coordinate), 'Abbesses').reason).toBe('best');
+});
+
 describe('an avoided line', () => {
   it('is replaced by another', () => {
     const route = findBestRoute('Châtelet', 'Gare de Lyon', { avoidedLineNames: ['14'] });
@@ -106,6 +114,14 @@ describe('accessible stations only', () => {
     const route = findBestRoute(getPoiPlace('louvre'), 'Gare de Lyon', { isAccessibleOnly });
     expect(listRides(route).map((ride) => ride.lineId)).not.toContain(getLineByName('1').id);
   });
+
+  it.each(['orsay', 'champs-elysees', 'marais'])(
+    'reaches %s from a station beyond 800 m, as none is nearer',
+    (poiId) => {
+      const route = findBestRoute('Olympiades', getPoiPlace(poiId), { isAccessibleOnly });
+      expect(summarizeLegs(route)).toEqual(['14', 'walk']);
+    },
+  );
 
   it('offers a ride even when a long walk is faster', () => {
     const routes = listTripRoutes(getPoiPlace('louvre'), getPoiPlace('eiffel-tower'), {
