@@ -15,6 +15,7 @@ const ABBREVIATIONS_BY_WORD = {
   centre: ['ctre'],
   chemin: ['chem'],
   commandant: ['cdt'],
+  cour: ['cr'],
   cours: ['crs'],
   docteur: ['dr'],
   faubourg: ['fg', 'fbg', 'faub'],
@@ -29,16 +30,18 @@ const ABBREVIATIONS_BY_WORD = {
   passage: ['pass'],
   place: ['pl'],
   pont: ['pt'],
-  porte: ['pte'],
+  porte: ['pte', 'prte'],
   president: ['pdt'],
   quai: ['qu'],
   route: ['rte'],
   rue: ['r'],
+  ruelle: ['rle'],
   saint: ['st'],
   sainte: ['ste'],
   saints: ['sts'],
   sous: ['ss'],
   square: ['sq'],
+  villa: ['vla'],
 };
 
 const WORD_BY_ABBREVIATION = new Map(

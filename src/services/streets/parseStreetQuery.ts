@@ -29,14 +29,21 @@ const DISTRICT_NUMBER = /^(\d{1,2}(e|er|em|eme|st|nd|rd|th)|75[01]\d?)$/;
 const TRAILING_WORDS = ['75', 'paris', 'france', 'ile', 'de', 'arrondissement', 'cedex', 'street'];
 /** Text up to a street's type, unless it holds a house number. */
 const STREET_TYPE_PREFIX = /^\D*?\b(rue|av|ave|avenue|bd|blvd|boulevard|place|quai) /;
+/** A line or a comma-separated part that starts with a house number: "16, rue Cujas". */
+const NUMBERED_PART = /(?:^|[,\n])\s*(\d{1,4}(?: ?(?:bis|ter|[a-z]))?\b,?[^,\n]+)/gi;
+const PARIS_MENTION = /\b(paris|75\d{3})\b/;
 
 /** Applied in order to the normalized text. */
 const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/ (apt|appt|appartement|apartment|bat|batiment|escalier) (\d{1,3}|[a-z])\b/g, ''], // "bât. B"
+  [/ (digi)?code \w*\d\w*/, ''], // "code 12A34"
   [/ \d+[a-z]* (etage|floor)\b/, ''], // "3e étage"
   [/\b(n|no|numero) ?(?=\d)/, ''], // "n°10"
   [/(\d)(?=rue|av|bd|boul|pl|quai|paris)/g, '$1 '], // "10rue"
   [/\b(\d{1,4}) (?=(bis|ter|quater|[abct])\b)/, '$1'], // "12 bis"
+  [/\b(\d{1,4}) (?![dlr])(?=[a-z] [a-z])/, '$1'], // "3 V rue Cler", but not "3 r. Cler"
+  [/\bnd\b/, 'notre dame'], // "rue ND des Champs"
+  [/\bj([bjp])\b/, 'j $1'], // "rue JP Timbaud"
   [/\b(\d\d) (\d{3})\b/, '$1$2'], // "75 004"
 ];
 
@@ -97,14 +104,19 @@ function selectAddressWords(words: string[], postcode: string | null): string[] 
   return words.slice(startIndex, postcodeIndex < 0 ? undefined : postcodeIndex);
 }
 
-/** Lists the interpretations of `text`, best first; none if its postcode is outside Paris. */
-export function parseStreetQuery(text: string): StreetQuery[] {
-  const trimmedText = text.trim();
-  if (trimmedText.length > MAX_QUERY_LENGTH) return [];
-  const allWords = splitWords(trimmedText);
-  const postcode = allWords.find((word) => POSTCODE.test(word)) ?? null;
-  if (postcode !== null && !PARIS_POSTCODE.test(postcode)) return [];
-  const words = selectAddressWords(allWords, postcode);
+/**
+ * Returns the parts of a pasted address that can be its street line, whatever surrounds them. Any
+ * text after such a part must mention Paris, since it could otherwise be another town.
+ */
+function listStreetLines(text: string): string[] {
+  return Array.from(text.matchAll(NUMBERED_PART)).flatMap((match) => {
+    const laterText = normalizeText(text.slice(match.index + match[0].length));
+    return laterText === '' || PARIS_MENTION.test(laterText) ? match[1] : [];
+  });
+}
+
+function parseAddress(text: string, postcode: string | null): StreetQuery[] {
+  const words = selectAddressWords(splitWords(text), postcode);
   if (words.length > MAX_WORD_COUNT || words.every(parseHouseNumber)) return [];
 
   const queries = listInterpretations(words, postcode);
@@ -116,4 +128,14 @@ export function parseStreetQuery(text: string): StreetQuery[] {
     queries.push(...listInterpretations(words.slice(0, end), impliedPostcode));
   }
   return [...queries, ...queries.flatMap(dropStreetType)];
+}
+
+/** Lists the interpretations of `text`, best first; none if its postcode is outside Paris. */
+export function parseStreetQuery(text: string): StreetQuery[] {
+  const trimmedText = text.trim();
+  if (trimmedText.length > MAX_QUERY_LENGTH) return [];
+  const postcode = splitWords(trimmedText).find((word) => POSTCODE.test(word)) ?? null;
+  if (postcode !== null && !PARIS_POSTCODE.test(postcode)) return [];
+  const addresses = new Set([trimmedText, ...listStreetLines(trimmedText)]);
+  return [...addresses].flatMap((address) => parseAddress(address, postcode));
 }

@@ -36,6 +36,10 @@ describe('ways to write one address', () => {
     'Rue de Rivoli, 10, Paris',
     '75004 Paris, 10 rue de Rivoli',
     'Hôtel Sévigné, 10 rue de Rivoli, Paris',
+    'Hôtel des 3 Collèges, 10, rue de Rivoli, Paris',
+    'Apt 4\n10 rue de Rivoli',
+    '10 Rue de Rivoli, Le Marais, Paris, IDF 75004, FR',
+    '10 rue de Rivoli, 3ème étage, code 12A34',
   ])('%j', async (text) => {
     expect((await listLabels(text))[0]).toBe('10 Rue de Rivoli 75004 Paris');
   });
@@ -66,6 +70,10 @@ describe('street names', () => {
     ['4 rue du 4 septembre', '4 Rue du Quatre Septembre 75002 Paris'],
     ['avenue de France', 'Avenue de France 75013 Paris'],
     ['avenue de France, Paris, France', 'Avenue de France 75013 Paris'],
+    ['rue ND des Champs', 'Rue Notre-Dame des Champs 75006 Paris'],
+    ['rue jp timbaud', 'Rue Jean-Pierre Timbaud 75011 Paris'],
+    ['4 Vla Niel', '4 Villa Niel 75017 Paris'],
+    ['2 x pont de Sully', '2X Pont de Sully 75004 Paris'],
     ['31 av George V', '31 Avenue George V 75008 Paris'],
   ])('%j gives %s first', async (text, expectedLabel) => {
     expect((await listLabels(text))[0]).toBe(expectedLabel);
@@ -109,6 +117,7 @@ describe('queries with no result', () => {
     'rue de Rivoli 06000',
     'avenue Victor Hugo, Aubervilliers',
     '10 rue de Paris',
+    'Hôtel de Paris, 5 avenue Victor Hugo, Boulogne',
   ])('%j is in another town', async (text) => {
     expect(await searchStreets(text)).toEqual([]);
   });
