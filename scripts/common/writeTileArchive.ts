@@ -8,7 +8,9 @@ import {
   type TileAddress,
   type TileManifest,
 } from '@/services/tiles/tileArchive';
+import { computeSum } from '@/utils/computeSum';
 
+import { assertUnique } from './assertUnique';
 import { writeOutputFiles } from './writeOutputFiles';
 
 export interface RenderedTile extends TileAddress {
@@ -25,15 +27,6 @@ const CONTENT_HASH_LENGTH = 16;
 
 function hashBytes(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
-}
-
-function validateTiles(tiles: readonly RenderedTile[]): void {
-  if (tiles.length === 0) throw new Error('tile count must be at least 1, received 0');
-  const seenKeys = new Set<string>();
-  for (const key of tiles.map(formatTileKey)) {
-    if (seenKeys.has(key)) throw new Error(`duplicate tile ${key}`);
-    seenKeys.add(key);
-  }
 }
 
 function encodeArchive(tiles: readonly RenderedTile[]): Buffer {
@@ -60,7 +53,8 @@ export function writeTileArchive(
   archiveName: string,
   { tiles, bounds }: TilePyramid,
 ): TileManifest {
-  validateTiles(tiles);
+  if (tiles.length === 0) throw new Error('tile count must be at least 1, received 0');
+  assertUnique(tiles.map(formatTileKey), 'tile');
   const sortedTiles = [...tiles].sort((first, second) => first.z - second.z);
   const archive = encodeArchive(sortedTiles);
   const manifest: TileManifest = {
@@ -69,7 +63,7 @@ export function writeTileArchive(
     maxZoom: sortedTiles[sortedTiles.length - 1].z,
     bounds,
     tileCount: tiles.length,
-    extractedByteCount: tiles.reduce((sum, tile) => sum + tile.image.length, 0),
+    extractedByteCount: computeSum(tiles.map((tile) => tile.image.length)),
   };
   writeOutputFiles(outputDirectory, {
     [`${archiveName}.tiles`]: archive,

@@ -1,4 +1,4 @@
-/** Draws the app icon, the Android adaptive icon and the splash image: a fold-down seat made of metro lines. */
+/** Draws the app's icons and its splash image: a fold-down seat made of metro lines. */
 import path from 'node:path';
 import sharp from 'sharp';
 import { ASSETS_DIRECTORY } from '../common/paths';

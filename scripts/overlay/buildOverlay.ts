@@ -9,7 +9,7 @@ import { OVERLAY_PRECISION, type EncodedLevel, type EncodedOverlay } from '@/ser
 import { layOutStation } from './layOutStation';
 import { rankStations } from './rankStations';
 import { SAMPLE_SPACING, samplePaths, type Point, type SampledPath } from './samplePaths';
-import { searchAround, separatePaths, type SampleIndex } from './separatePaths';
+import { listSamplesNear, separatePaths, type SampleTree } from './separatePaths';
 
 export interface OverlaySource {
   stations: readonly Station[];
@@ -49,13 +49,13 @@ function splitPath(path: SampledPath): SampledPath[] {
   ];
 }
 
-function listBadgePoints(path: SampledPath, level: DetailLevel, sampleIndex: SampleIndex): Point[] {
+function listBadgePoints(path: SampledPath, level: DetailLevel, sampleTree: SampleTree): Point[] {
   // Badges have more room as the zoom grows, so fewer candidates are enough.
   const interval = (BADGE_INTERVAL / SAMPLE_SPACING) * Math.max(1, level.zoom - 13);
   return path.samples.filter(
     (sample, index) =>
       index % interval === interval / 2 &&
-      searchAround(sampleIndex, sample, BADGE_CLEARANCE).every(
+      listSamplesNear(sampleTree, sample, BADGE_CLEARANCE).every(
         (neighbor) => neighbor.path.line === path.line,
       ),
   );
@@ -63,16 +63,16 @@ function listBadgePoints(path: SampledPath, level: DetailLevel, sampleIndex: Sam
 
 function buildLevel(level: DetailLevel, { stations, lines, tracks }: OverlaySource): EncodedLevel {
   const modes = level.zoom >= MIN_CITY_ZOOM ? DRAWING_ORDER : REGIONAL_DRAWING_ORDER;
-  const { paths, sampleIndex } = separatePaths(
+  const { paths, sampleTree } = separatePaths(
     [...modes]
       .reverse()
       .flatMap((mode) => lines.filter((line) => line.mode === mode))
       .flatMap((line) => samplePaths(line, tracks, level)),
   );
-  const platforms = sampleIndex.all().filter((sample) => sample.stationId);
+  const platforms = sampleTree.all().filter((sample) => sample.stationId);
   const layouts = stations.map((station) => {
     const stationPlatforms = platforms.filter(({ stationId }) => stationId === station.id);
-    return layOutStation(station, stationPlatforms, level, sampleIndex);
+    return layOutStation(station, stationPlatforms, level, sampleTree);
   });
 
   return {
@@ -93,7 +93,7 @@ function buildLevel(level: DetailLevel, { stations, lines, tracks }: OverlaySour
           lineId: path.line.id,
           bounds: [minX, minY, maxX, maxY].map(Math.round),
           points: encodePoints(points),
-          badgePoints: encodePoints(listBadgePoints(path, level, sampleIndex)),
+          badgePoints: encodePoints(listBadgePoints(path, level, sampleTree)),
         };
       }),
   };

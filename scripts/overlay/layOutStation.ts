@@ -2,9 +2,10 @@ import type { Station } from '@/models/transit';
 import type { DetailLevel } from '@/services/map/detailLevels';
 import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from '@/services/map/labelText';
 import { findMinimum } from '@/utils/findMinimum';
+import { computeMean } from '../common/numbers';
 
 import { computeDistance, type Point } from './samplePaths';
-import { searchAround, type PlacedSample, type SampleIndex } from './separatePaths';
+import { listSamplesNear, type SeparatedSample, type SampleTree } from './separatePaths';
 
 export interface StationLayout {
   anchor: Point;
@@ -21,16 +22,16 @@ const PLATFORM_WEIGHT = 0.4;
 
 function computeCentroid(points: Point[]): Point {
   return {
-    x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-    y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
+    x: computeMean(points.map(({ x }) => x)),
+    y: computeMean(points.map(({ y }) => y)),
   };
 }
 
 /** Returns one point per line, where the lines come closest together near their `platforms`. */
-function findMeetingPoints(platforms: PlacedSample[], sampleIndex: SampleIndex): Point[] {
+function findMeetingPoints(platforms: SeparatedSample[], sampleTree: SampleTree): Point[] {
   const center = computeCentroid(platforms);
   const radius = Math.max(...platforms.map((platform) => computeDistance(platform, center))) + 1;
-  const nearbySamples = searchAround(sampleIndex, center, radius);
+  const nearbySamples = listSamplesNear(sampleTree, center, radius);
   const samplesByLine = [...new Set(platforms.map(({ path }) => path.line))].map((line) =>
     nearbySamples.filter(({ path }) => path.line === line),
   );
@@ -52,21 +53,21 @@ function rankLabelSides(
   station: Station,
   anchor: Point,
   level: DetailLevel,
-  sampleIndex: SampleIndex,
+  sampleTree: SampleTree,
 ): string {
   const size = level.interchangeSize;
   const dot = { left: anchor.x - size / 2, top: anchor.y - size / 2, width: size, height: size };
   const label = measureLabel(station.name, level.fontSize);
   return LABEL_DIRECTIONS.map((_, side) => {
     const { left, top, width, height } = getLabelFrame(dot, label, side);
-    const covered = sampleIndex.search({
+    const coveredSamples = sampleTree.search({
       minX: left,
       minY: top,
       maxX: left + width,
       maxY: top + height,
     });
     // Starting from `side` favors the straight sides when the areas are close.
-    return { side, cost: covered.reduce((sum, { path }) => sum + path.width, side) };
+    return { side, cost: coveredSamples.reduce((sum, { path }) => sum + path.width, side) };
   })
     .sort((first, second) => first.cost - second.cost)
     .map(({ side }) => side)
@@ -76,14 +77,14 @@ function rankLabelSides(
 /** `platforms` are the samples at which the separated lines call at `station`. */
 export function layOutStation(
   station: Station,
-  platforms: PlacedSample[],
+  platforms: SeparatedSample[],
   level: DetailLevel,
-  sampleIndex: SampleIndex,
+  sampleTree: SampleTree,
 ): StationLayout {
   if (platforms.length === 0) {
     throw new Error(`station ${station.id} (${station.name}) is on no track`);
   }
-  const meetingPoints = findMeetingPoints(platforms, sampleIndex);
+  const meetingPoints = findMeetingPoints(platforms, sampleTree);
   const dotRadius = level.interchangeSize / 2;
   const centroid = computeCentroid(meetingPoints);
   const medoid = findMinimum(meetingPoints, (point) => computeDistance(point, centroid));
@@ -100,6 +101,6 @@ export function layOutStation(
   return {
     anchor,
     platformDots: dots.slice(1),
-    labelSides: rankLabelSides(station, anchor, level, sampleIndex),
+    labelSides: rankLabelSides(station, anchor, level, sampleTree),
   };
 }

@@ -9,10 +9,10 @@ export interface RankedStation {
 
 function getMinZoom(station: Station, isTerminus: boolean): number {
   const hasRail = station.modes.includes('rer') || station.modes.includes('train');
-  const isNode = isTerminus || station.lineIds.length > 1;
-  if (station.lineIds.length >= 4 || (hasRail && isNode)) return 8;
+  const isTerminusOrInterchange = isTerminus || station.lineIds.length > 1;
+  if (station.lineIds.length >= 4 || (hasRail && isTerminusOrInterchange)) return 8;
   if (hasRail || station.lineIds.length === 3) return 11;
-  return isNode ? 12 : 13;
+  return isTerminusOrInterchange ? 12 : 13;
 }
 
 /** Sorts `stations` by importance: first level, then number of lines, then traffic. */

@@ -29,7 +29,7 @@ export function computeDistance(from: Point, to: Point): number {
 }
 
 /** Returns evenly spaced points along `points`, both ends included. */
-function resample(points: Point[]): Sample[] {
+function resamplePoints(points: Point[]): Sample[] {
   const lengths = points.slice(1).map((point, index) => computeDistance(points[index], point));
   const totalLength = lengths.reduce((sum, length) => sum + length, 0);
   const stepCount = Math.max(1, Math.round(totalLength / SAMPLE_SPACING));
@@ -75,7 +75,9 @@ export function samplePaths(
 
   function sampleTrack(track: Track): Sample[] {
     const points = track.coordinates.map(projectCoordinate);
-    const samples = resample(points.map(({ x, y }) => ({ x: x * worldSize, y: y * worldSize })));
+    const samples = resamplePoints(
+      points.map(({ x, y }) => ({ x: x * worldSize, y: y * worldSize })),
+    );
     samples[0].stationId = track.fromStationId;
     samples[samples.length - 1].stationId = track.toStationId;
     return samples;

@@ -1,7 +1,7 @@
 /**
- * Lays lines that share a corridor side by side. Paths are placed one after the other. Each takes
- * the sequence of sideways offsets with the lowest cost (Viterbi), where covering a placed line
- * costs far more than leaving the real track.
+ * Lays lines that share a corridor side by side. Each path in turn takes the sequence of sideways
+ * offsets with the lowest cost (Viterbi), where covering an earlier path costs far more than
+ * leaving the real track.
  */
 import RBush, { type BBox } from 'rbush';
 
@@ -14,13 +14,13 @@ import {
   type SampledPath,
 } from './samplePaths';
 
-export interface PlacedSample extends Sample, BBox {
+export interface SeparatedSample extends Sample, BBox {
   path: SampledPath;
   /** Unit vector along the path. */
   direction: Point;
 }
 
-export type SampleIndex = RBush<PlacedSample>;
+export type SampleTree = RBush<SeparatedSample>;
 
 /** Offsets are tried in steps of this fraction of the line's width. */
 const OFFSET_STEP_RATIO = 0.125;
@@ -34,8 +34,12 @@ const OVERLAP_COST = 30;
 const STEP_CHANGE_COST = 2;
 const JUNCTION_GAP_COST = 1000;
 
-export function searchAround(index: SampleIndex, { x, y }: Point, radius: number): PlacedSample[] {
-  return index.search({ minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius });
+export function listSamplesNear(
+  tree: SampleTree,
+  { x, y }: Point,
+  radius: number,
+): SeparatedSample[] {
+  return tree.search({ minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius });
 }
 
 function getDirection(samples: Sample[], index: number): Point {
@@ -54,14 +58,14 @@ function computeOffsetCosts(
   path: SampledPath,
   sampleIndex: number,
   offsets: number[],
-  placedSamples: SampleIndex,
+  sampleTree: SampleTree,
 ): number[] {
   const sample = path.samples[sampleIndex];
   const direction = getDirection(path.samples, sampleIndex);
   const costs = offsets.map((offset) => Math.abs(offset) / path.width);
   const searchRadius = offsets[offsets.length - 1] + 2 * path.width;
 
-  for (const neighbor of searchAround(placedSamples, sample, searchRadius)) {
+  for (const neighbor of listSamplesNear(sampleTree, sample, searchRadius)) {
     if (neighbor.path.line === path.line) {
       // A branch must meet its trunk at the junction.
       if (!sample.stationId || neighbor.stationId !== sample.stationId) continue;
@@ -86,14 +90,14 @@ function computeOffsetCosts(
 }
 
 /** Returns one offset per sample. Consecutive offsets differ by at most one step. */
-function chooseOffsets(path: SampledPath, placedSamples: SampleIndex): number[] {
+function chooseOffsets(path: SampledPath, sampleTree: SampleTree): number[] {
   const offsets = Array.from(
     { length: 2 * MAX_STEP_COUNT + 1 },
     (_, index) => (index - MAX_STEP_COUNT) * OFFSET_STEP_RATIO * path.width,
   );
   let totalCosts = offsets.map(() => 0);
   const predecessorTable = path.samples.map((_, sampleIndex) => {
-    const costs = computeOffsetCosts(path, sampleIndex, offsets, placedSamples);
+    const costs = computeOffsetCosts(path, sampleIndex, offsets, sampleTree);
     const predecessors = new Uint8Array(offsets.length);
     for (let state = 0; state < offsets.length; state++) {
       const below = Math.max(0, state - 1);
@@ -118,21 +122,21 @@ function chooseOffsets(path: SampledPath, placedSamples: SampleIndex): number[] 
 
 export interface SeparatedPaths {
   paths: SampledPath[];
-  sampleIndex: SampleIndex;
+  sampleTree: SampleTree;
 }
 
 /** Earlier `paths` stay closer to their real track. */
 export function separatePaths(paths: SampledPath[]): SeparatedPaths {
-  const sampleIndex: SampleIndex = new RBush();
+  const sampleTree: SampleTree = new RBush();
   const separatedPaths = paths.map((original) => {
-    const offsets = chooseOffsets(original, sampleIndex);
+    const offsets = chooseOffsets(original, sampleTree);
     const samples = smoothSamples(
       original.samples.map((sample, index) =>
         shiftSample(sample, getDirection(original.samples, index), offsets[index]),
       ),
     );
     const path = { ...original, samples };
-    sampleIndex.load(
+    sampleTree.load(
       samples.map(({ x, y, stationId }, index) => {
         const direction = getDirection(samples, index);
         return { x, y, stationId, path, direction, minX: x, minY: y, maxX: x, maxY: y };
@@ -140,5 +144,5 @@ export function separatePaths(paths: SampledPath[]): SeparatedPaths {
     );
     return path;
   });
-  return { paths: separatedPaths, sampleIndex };
+  return { paths: separatedPaths, sampleTree };
 }

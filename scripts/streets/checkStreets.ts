@@ -3,8 +3,8 @@ import { formatHouseNumber } from '@/services/streets/houseNumber';
 import { searchStreets } from '@/services/streets/searchStreets';
 
 import type { CheckReport } from '../check/checkRoutes';
+import { computePercentile } from '../common/numbers';
 import { createSeededRandom, pickRandomItem } from '../common/seededRandom';
-import { getPercentile } from '../common/statistics';
 import { readAddresses } from './readAddresses';
 
 const SAMPLE_SEED = 75;
@@ -33,7 +33,7 @@ export async function checkStreets(addressesPath: string): Promise<CheckReport> 
     isPassed: accurateCount / SAMPLE_SIZE >= MIN_ACCURATE_FRACTION,
     lines: [
       `house numbers within ${MAX_ERROR_METERS} m: ${accurateCount} of ${SAMPLE_SIZE} (at least ${MIN_ACCURATE_FRACTION * 100}%)`,
-      `position error at the 99th percentile: ${getPercentile(errorsMeters, 99).toFixed(1)} m`,
+      `position error at the 99th percentile: ${computePercentile(errorsMeters, 99).toFixed(1)} m`,
       ...misses.slice(0, MAX_LISTED_MISS_COUNT),
     ],
   };

@@ -9,7 +9,7 @@ import { readAddresses } from './readAddresses';
 
 const USAGE = 'usage: npm run data:streets -- --addresses FILE.csv.gz [--output DIRECTORY]';
 
-runCommand(async () => {
+void runCommand(async () => {
   const { values } = parseArgs({
     options: { addresses: { type: 'string' }, output: { type: 'string', default: DATA_DIRECTORY } },
   });

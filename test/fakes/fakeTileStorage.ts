@@ -1,3 +1,4 @@
+import { computeSum } from '@/utils/computeSum';
 import { MemoryTileStorage } from '../../dev/MemoryTileStorage';
 
 /** A disk in memory, with a capacity. Reuse one instance to simulate a restart. */
@@ -29,6 +30,6 @@ export class FakeTileStorage extends MemoryTileStorage {
   }
 
   getUsedByteCount(): number {
-    return [...this.files.values()].reduce((byteCount, content) => byteCount + content.length, 0);
+    return computeSum(Array.from(this.files.values(), (content) => content.length));
   }
 }

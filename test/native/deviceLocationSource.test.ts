@@ -26,18 +26,24 @@ test('a fix is converted to a coordinate', async () => {
   expect(await deviceLocationSource.getPosition()).toEqual({ lat: 48.85, lon: 2.35 });
 });
 
-test('a watch forwards positions, and removes its subscription when stopped', async () => {
-  const [listener, remove] = [jest.fn(), jest.fn()];
-  jest.mocked(Location.watchPositionAsync).mockImplementation(async (_, callback) => {
-    callback(DEVICE_LOCATION);
-    return { remove };
-  });
+test('a watch forwards each position as a coordinate', async () => {
+  const listener = jest.fn();
+  await deviceLocationSource.watchPosition(listener);
 
-  const stopWatch = await deviceLocationSource.watchPosition(listener);
-  stopWatch();
+  const [, sendLocation] = jest.mocked(Location.watchPositionAsync).mock.lastCall;
+  sendLocation(DEVICE_LOCATION);
 
   expect(listener).toHaveBeenCalledWith({ lat: 48.85, lon: 2.35 });
-  expect(remove).toHaveBeenCalledTimes(1);
+});
+
+test('stopping a watch removes its subscription', async () => {
+  const subscription = { remove: jest.fn() };
+  jest.mocked(Location.watchPositionAsync).mockResolvedValue(subscription);
+
+  const stopWatch = await deviceLocationSource.watchPosition(jest.fn());
+  stopWatch();
+
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
 });
 
 test("the services settings are the location page on Android, and the app's page on iOS", async () => {

@@ -53,11 +53,14 @@ it('lists nothing in an absent directory', () => {
   expect(storage.listDirectory('absent')).toEqual([]);
 });
 
-it('deletes a file, and ignores a second deletion', () => {
+it('deletes a file', () => {
   storage.writeFile('deleted', BYTES);
   storage.deleteFile('deleted');
-  storage.deleteFile('deleted');
   expect(storage.hasFile('deleted')).toBe(false);
+});
+
+it('ignores the deletion of an absent file', () => {
+  expect(() => storage.deleteFile('absent')).not.toThrow();
 });
 
 it('reads a byte range of an archive', async () => {

@@ -15,7 +15,7 @@ jest.mock('expo-constants', () => ({
 let storage: FakeTileStorage;
 let connectivitySource: FakeConnectivitySource;
 
-async function launchMap({
+async function renderSelectedMap({
   hasGoogleMapsKey = true,
   isOnline = true,
   executionEnvironment = 'bare',
@@ -45,21 +45,21 @@ it.each([
 ])(
   'a first launch $name is native on iOS and $androidView on Android',
   async ({ options, androidView }) => {
-    await launchMap(options);
+    await renderSelectedMap(options);
     expect(getViewName()).toBe(Platform.OS === 'ios' ? 'native' : androidView);
   },
 );
 
 it('uses the native view offline once it has loaded on the device', async () => {
-  await launchMap({});
+  await renderSelectedMap({});
   fireEvent(screen.getByTestId('native-map'), 'mapLoaded');
   screen.unmount();
-  await launchMap({ isOnline: false });
+  await renderSelectedMap({ isOnline: false });
   expect(getViewName()).toBe('native');
 });
 
 it('keeps its choice when the connection changes later', async () => {
-  const StreetMap = await launchMap({});
+  const StreetMap = await renderSelectedMap({});
   connectivitySource.setOnline(false);
   screen.unmount();
   await renderStreetMap(StreetMap);

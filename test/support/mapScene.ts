@@ -3,7 +3,7 @@ import type { MapOverlay } from '@/models/map';
 import type { Place } from '@/models/place';
 import { getWorldSize, projectCoordinate } from '@/services/geo/mercator';
 import type { SceneRequest } from '@/services/map/SceneRequest';
-import { planRoutes } from '@/services/routing/planRoutes';
+import { findBestRoute } from './routes';
 
 /** Between Opéra and Les Halles, where a phone's view holds the most stations. */
 export const DENSEST_CENTER: Coordinate = { lat: 48.866, lon: 2.341 };
@@ -27,10 +27,7 @@ export function createSceneRequest(overrides: Partial<SceneRequest> = {}): Scene
 
 /** The best route from `origin` to `destination`. */
 export function createRouteOverlay(origin: Place, destination: Place): MapOverlay {
-  const plan = planRoutes({ origin, destination, avoidedLineIds: [], isAccessibleOnly: false });
-  if (plan.status === 'blocked')
-    throw new Error(`no route from ${origin.label} to ${destination.label}`);
-  return { type: 'route', route: plan.routes[0] };
+  return { type: 'route', route: findBestRoute(origin, destination) };
 }
 
 /** Returns the position of `coordinate` in the view, in points from its top left corner. */

@@ -74,7 +74,7 @@ describe('writeTileArchive', () => {
 
   test('rejects a repeated address', () => {
     expect(() => writeAndRead(createTile(0, 0, 'a'), createTile(0, 0, 'b'))).toThrow(
-      'duplicate tile 0/0/0',
+      'tile "0/0/0" is duplicated',
     );
   });
 });

@@ -1,19 +1,17 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { listQuestions } from '@/services/quiz/questions';
 import historyEntries from '../../../content/quiz/history.json';
 import { CONTENT_DIRECTORY } from '../../../scripts/common/paths';
 import { compileQuiz } from '../../../scripts/quiz/compileQuiz';
+import { setUpTemporaryDirectory } from '../../support/temporaryDirectory';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'quiz-'));
+const resolveTemporaryPath = setUpTemporaryDirectory();
 const [firstEntry, ...otherEntries] = historyEntries;
 
-afterAll(() => rmSync(directory, { recursive: true }));
-
 function compileEntries(entries: object[]) {
-  writeFileSync(path.join(directory, 'history.json'), JSON.stringify(entries));
-  return compileQuiz(directory);
+  writeFileSync(resolveTemporaryPath('history.json'), JSON.stringify(entries));
+  return compileQuiz(resolveTemporaryPath());
 }
 
 test('the committed bank equals the build of content/quiz', () => {

@@ -11,8 +11,11 @@ function expectChanceLevel(successRate: number) {
   expect(successRate).toBeLessThan(1 / 3);
 }
 
-test('the bank has at least 100 questions, 60 of them with a location', () => {
+test('the bank has at least 100 questions', () => {
   expect(questions.length).toBeGreaterThanOrEqual(100);
+});
+
+test('at least 60 questions have a location', () => {
   expect(questions.filter(toQuestionPlace).length).toBeGreaterThanOrEqual(60);
 });
 
