@@ -1,10 +1,11 @@
 import type { Coordinate } from '@/models/geo';
 import type { Place } from '@/models/place';
 import type { RideLeg, Route, RouteOption, RoutePlan } from '@/models/route';
+import { buildRideLeg } from '@/services/routing/buildRideLeg';
 import { planRoutes } from '@/services/routing/planRoutes';
 import { getLine } from '@/services/transit/lines';
 
-import { getLineByName } from './network';
+import { getLineByName, getStationByName } from './network';
 import { getStationPlace } from './places';
 
 /** A place, or the name of a station. */
@@ -52,4 +53,9 @@ export function listRides(route: Route): RideLeg[] {
 /** Names each ride by its line and any other leg by its type: ['12', 'transfer', '1']. */
 export function summarizeLegs(route: Route): string[] {
   return route.legs.map((leg) => (leg.type === 'ride' ? getLine(leg.lineId).shortName : leg.type));
+}
+
+export function createRide(shortName: string, fromName: string, toName: string, minutes = 10) {
+  const [fromId, toId] = [fromName, toName].map((name) => getStationByName(name).id);
+  return buildRideLeg(getLineByName(shortName), fromId, toId, minutes);
 }

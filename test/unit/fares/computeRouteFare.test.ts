@@ -4,7 +4,7 @@ import { getTariff } from '@/services/fares/tariff';
 import { listLines } from '@/services/transit/lines';
 import { listLinkedStations } from '@/services/transit/links';
 
-import { createRide, planBestRoute } from '../../support/guidance';
+import { createRide, findBestRoute } from '../../support/routes';
 
 function listTicketKinds(legs: Leg[]) {
   return computeRouteFare({ legs }).tickets.map((ticket) => ticket.kind);
@@ -28,7 +28,7 @@ test.each([
   ['Châtelet', 'Crécy-la-Chapelle', ['metro_train_rer'], 255],
   ['Auber', 'Opéra', [], null],
 ])('%s to %s needs %j', (origin, destination, expectedKinds, expectedCents) => {
-  expect(computeRouteFare(planBestRoute(origin, destination))).toMatchObject({
+  expect(computeRouteFare(findBestRoute(origin, destination))).toMatchObject({
     tickets: expectedKinds.map((kind) => ({ kind })),
     totalCents: expectedCents,
     tariffYear: 2026,
@@ -42,7 +42,7 @@ describe('unconfirmed fares', () => {
   });
 
   test('leave only their own leg unpriced', () => {
-    const route = planBestRoute('Châtelet', 'CDG Terminal 1');
+    const route = findBestRoute('Châtelet', 'CDG Terminal 1');
     expect(computeRouteFare(route).unpricedLineIds).toEqual([route.legs.at(-1).lineId]);
   });
 

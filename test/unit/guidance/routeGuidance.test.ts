@@ -3,7 +3,7 @@ import { toAddressPlace } from '@/services/places/addressPlace';
 import { buildRouteGuidance } from '@/services/guidance/routeGuidance';
 import { listStations, toStationPlace } from '@/services/transit/stations';
 
-import { planBestRoute } from '../../support/guidance';
+import { findBestRoute } from '../../support/routes';
 import { getStationByName } from '../../support/network';
 import { getPoiPlace } from '../../support/places';
 
@@ -18,7 +18,7 @@ function listRideHints(
   parisTime = THURSDAY_NOON,
 ) {
   const now = new Date(`${parisTime}+01:00`);
-  return buildRouteGuidance(planBestRoute(origin, destination), now).filter(Boolean);
+  return buildRouteGuidance(findBestRoute(origin, destination), now).filter(Boolean);
 }
 
 describe('exits and entrances', () => {
@@ -155,7 +155,9 @@ describe('service warnings', () => {
 });
 
 test('an accessible route from CDG to Châtelet - Les Halles is direct, with staff help', () => {
-  const route = planBestRoute('CDG Terminal 2', 'Châtelet - Les Halles', true);
+  const route = findBestRoute('CDG Terminal 2', 'Châtelet - Les Halles', {
+    isAccessibleOnly: true,
+  });
   expect(buildRouteGuidance(route, new Date(THURSDAY_NOON))).toMatchObject([
     { boardingAccess: 'booking', alightingAccess: 'staff_help' },
   ]);
