@@ -5,6 +5,8 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { INITIAL_CAMERA } from '@/constants/mapStyle';
+import { preloadMapData } from '@/services/map/mapData';
 import { prepareRouting } from '@/services/routing/planRoutes';
 import { prepareSearch } from '@/services/search/searchPlaces';
 import { useConnectivityStore, useStorageStore } from './useStores';
@@ -29,6 +31,8 @@ export function useLaunch(): boolean {
 
   useEffect(() => {
     void loadUserData();
+    // Runs while native threads open the database and the fonts.
+    preloadMapData(INITIAL_CAMERA.zoom);
   }, [loadUserData]);
 
   useEffect(() => watchConnection(), [watchConnection]);

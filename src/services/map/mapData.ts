@@ -17,7 +17,7 @@ import { getStation } from '@/services/transit/stations';
 import { createLazyGetter } from '@/utils/createLazyGetter';
 import { runInSlices, type SlicedTask } from '@/utils/runInSlices';
 
-import { DETAIL_LEVELS } from './detailLevels';
+import { DETAIL_LEVELS, getDetailLevel } from './detailLevels';
 
 /** Decimal places of the encoded polylines, whose values are points at the level's zoom. */
 export const OVERLAY_PRECISION = 1;
@@ -118,6 +118,13 @@ export const bundledMapData: MapData = {
     (require('@assets/tiles/street-labels.json') as Partial<Record<number, number[]>>)[tileZoom] ??
     [],
 };
+
+/** Loads what a scene at `zoom` is built from. Synchronous: call it only while nothing is visible. */
+export function preloadMapData(zoom: number): void {
+  bundledMapData.getLevelFeatures(getDetailLevel(zoom).zoom);
+  bundledMapData.listPoiFeatures();
+  bundledMapData.getTileLabelBoxes(Math.round(zoom));
+}
 
 function* decodeAllLevels(): SlicedTask<void> {
   for (const { zoom } of DETAIL_LEVELS) {
