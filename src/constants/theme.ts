@@ -52,6 +52,7 @@ const lightColors = {
   /** Text and icons on `accentFill`, `dangerFill` and `neutralFill`. */
   onSolid: '#FFFFFF',
   neutralFill: '#636366',
+  neutralTint: '#EDEDEF',
   success: '#34C759',
   successText: '#196F31',
   successTint: '#DFF5E5',
@@ -91,6 +92,7 @@ const darkColors: Record<ColorName, string> = {
   accentTint: '#1E2F50',
   onSolid: '#FFFFFF',
   neutralFill: '#56566E',
+  neutralTint: '#38384E',
   success: '#30D158',
   successText: '#30D158',
   successTint: 'rgba(48, 209, 88, 0.13)',

@@ -10,11 +10,13 @@ export function formatDuration(i18n: I18n, minutes: number): string {
   });
 }
 
-/** "330 m" to the nearest 10 m, or "1.2 km" from a kilometre up. */
+/** "330 m" to the nearest 10 m, "1.2 km" from 1 km up, or "12 km" from 10 km up. */
 export function formatDistance(i18n: I18n, distanceMeters: number): string {
   const roundedMeters = Math.max(10, Math.round(distanceMeters / 10) * 10);
   if (roundedMeters < 1000) return i18n.t('units.meters', { value: String(roundedMeters) });
-  return i18n.t('units.kilometers', { value: Math.round(distanceMeters / 100) / 10 });
+  const stepMeters = distanceMeters < 10_000 ? 100 : 1000;
+  const value = (Math.round(distanceMeters / stepMeters) * stepMeters) / 1000;
+  return i18n.t('units.kilometers', { value });
 }
 
 /** "Metro 4", "RER B". */

@@ -82,8 +82,8 @@ describe('the line screen', () => {
 
   test('shows the line on the map', async () => {
     await pressButton('Show on map');
-    expect(screen.queryByText('8 stations')).toBeNull();
+    expect(screen.queryByText('Show on map')).toBeNull();
     expect(screen.queryByTestId('place-sheet')).toBeNull();
-    expect(screen.getByText('Metro 7bis · 8 stations')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Clear line' })).toBeOnTheScreen();
   });
 });

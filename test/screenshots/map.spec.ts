@@ -55,6 +55,7 @@ for (const location of ['denied', 'services_off', 'lyon', 'no_fix'] as const) {
     await app.launchWith({ location });
     await app.pressButton('location:locate');
     await page.getByText(app.getText('location:notNow')).waitFor({ timeout: 20_000 });
+    await waitForStillMap(page);
     await captureScreen(`map-location-${location}`);
   });
 }

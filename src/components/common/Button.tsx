@@ -16,7 +16,7 @@ import { Icon, type IconName } from './Icon';
 const VARIANT_COLORS = {
   primary: { fill: 'accentFill', label: 'onSolid' },
   secondary: { fill: 'accentTint', label: 'accentText' },
-  neutral: { fill: 'background', label: 'text' },
+  neutral: { fill: 'neutralTint', label: 'text' },
   danger: { fill: 'dangerFill', label: 'onSolid' },
 } satisfies Record<string, { fill: ColorName; label: ColorName }>;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { maxFontScales, MIN_TARGET_SIZE, radii } from '@/constants/theme';
+import { maxFontScales, MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -52,13 +52,19 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.ms,
     borderRadius: radii.pill,
   },
   label: { flexShrink: 1 },

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 
 const FADE_DURATION_MS = 160;
+const BACKDROP_OPACITIES = { light: 0.45, dark: 0.65 };
 
 interface DialogProps {
   title: string;
@@ -33,7 +34,7 @@ export function Dialog({
   hasUnsavedInput,
   onShow,
 }: DialogProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
 
@@ -48,7 +49,7 @@ export function Dialog({
       animationInTiming={FADE_DURATION_MS}
       backdropTransitionInTiming={FADE_DURATION_MS}
       backdropColor={colors.backdrop}
-      backdropOpacity={0.45}
+      backdropOpacity={BACKDROP_OPACITIES[scheme]}
       deviceHeight={frame.height}
       statusBarTranslucent
       onBackdropPress={dismissUnlessEdited}

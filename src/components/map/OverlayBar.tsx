@@ -9,7 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { LineBadgeRow } from '@/components/common/LineBadgeRow';
 import { maxFontScales, radii, spacing } from '@/constants/theme';
 import { formatPlaceName } from '@/i18n/describePlace';
-import { formatDuration, formatLineName, joinDetails } from '@/i18n/format';
+import { formatDuration, formatLineName } from '@/i18n/format';
 import type { MapOverlay } from '@/models/map';
 import { countLineStations } from '@/services/guidance/lineStrip';
 import { getLine } from '@/services/transit/lines';
@@ -23,32 +23,36 @@ function OverlaySummary({
 }): ReactElement {
   const { t, i18n } = useTranslation(['map', 'station']);
 
-  function describeOverlay(): { title: string; lineIds: string[] } {
+  function describeOverlay(): { title: string; subtitle: string; lineIds: string[] } {
     if (overlay.type === 'line') {
       const line = getLine(overlay.lineId);
-      const count = countLineStations(line);
       return {
-        title: joinDetails([formatLineName(i18n, line), t('station:line.stationCount', { count })]),
+        title: formatLineName(i18n, line),
+        subtitle: t('station:line.stationCount', { count: countLineStations(line) }),
         lineIds: [line.id],
       };
     }
     const { totalMinutes, destPlace, legs } = overlay.route;
     return {
-      title: t('overlay.routeTitle', {
-        duration: formatDuration(i18n, totalMinutes),
-        destination: formatPlaceName(i18n, destPlace),
-      }),
+      title: formatDuration(i18n, totalMinutes),
+      subtitle: t('overlay.destination', { name: formatPlaceName(i18n, destPlace) }),
       lineIds: legs.flatMap((leg) => leg.lineId ?? []),
     };
   }
 
-  const { title, lineIds } = describeOverlay();
+  const { title, subtitle, lineIds } = describeOverlay();
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.overlay };
   return (
-    <View style={styles.summary}>
-      <AppText weight="semibold" numberOfLines={2} maxFontSizeMultiplier={maxFontScales.overlay}>
-        {title}
+    <View accessible style={styles.summary}>
+      <View style={styles.titleRow}>
+        <AppText weight="semibold" {...textProps}>
+          {title}
+        </AppText>
+        <LineBadgeRow lineIds={[...new Set(lineIds)]} size="small" />
+      </View>
+      <AppText variant="detail" color="textOnFill" {...textProps}>
+        {subtitle}
       </AppText>
-      {lineIds.length > 0 && <LineBadgeRow lineIds={[...new Set(lineIds)]} size="small" />}
     </View>
   );
 }
@@ -89,5 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.ms,
   },
-  summary: { flex: 1, gap: spacing.xs },
+  summary: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

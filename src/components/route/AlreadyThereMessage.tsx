@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common/Notice';
 import { StateMessage } from '@/components/common/StateMessage';
 import type { Route } from '@/models/route';
 import { RouteTimeline } from './RouteTimeline';
@@ -12,16 +13,26 @@ interface AlreadyThereMessageProps {
 
 export function AlreadyThereMessage({ route, onEdit }: AlreadyThereMessageProps): ReactElement {
   const { t } = useTranslation('route');
-  const hasWalk = route.legs.length > 0;
+  const title = t('alreadyThere.title');
+  if (route.legs.length === 0) {
+    return (
+      <StateMessage
+        icon="checkmark-circle"
+        title={title}
+        message={t('alreadyThere.sameStation')}
+        action={{ label: t('alreadyThere.edit'), onPress: onEdit }}
+      />
+    );
+  }
   return (
     <>
-      <StateMessage
-        icon={hasWalk ? 'walk' : 'checkmark-circle'}
-        title={t('alreadyThere.title')}
-        message={t(hasWalk ? 'alreadyThere.walk' : 'alreadyThere.sameStation')}
-        action={hasWalk ? undefined : { label: t('alreadyThere.edit'), onPress: onEdit }}
+      <Notice
+        icon="checkmark-circle"
+        tone="success"
+        title={title}
+        message={t('alreadyThere.walk')}
       />
-      {hasWalk && <RouteTimeline route={route} guidance={[]} />}
+      <RouteTimeline route={route} guidance={[]} />
     </>
   );
 }

@@ -42,11 +42,11 @@ export function RouteDetails({ options, route, onSelectOption }: RouteDetailsPro
   const { guidance, routeWarning } = details[options.indexOf(route)];
   const fare = computeRouteFare(route);
 
-  function formatReason({ reason }: RouteOption): string {
+  function formatReason({ reason, originPlace, destPlace }: RouteOption): string {
+    if (reason !== 'best' || !options.some(hasNotableSaving)) return t(`reasons.${reason}`);
     // "Best route" beside a faster option would read as a contradiction.
-    return t(
-      `reasons.${reason === 'best' && options.some(hasNotableSaving) ? 'nearest_stations' : reason}`,
-    );
+    const areStationsChosen = originPlace.kind === 'station' && destPlace.kind === 'station';
+    return t(areStationsChosen ? 'reasons.chosen_stations' : 'reasons.nearest_stations');
   }
 
   return (

@@ -6,22 +6,24 @@ import { AppText } from '@/components/common/AppText';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatDuration } from '@/i18n/format';
+import type { Line as TransitLine } from '@/models/transit';
+import { getLineColor } from '@/services/map/lineColors';
 
 const RAIL_COLUMN_WIDTH = 16;
 const RAIL_WIDTH = 6;
 const NODE_TOP = 3;
 
 interface RailRowProps {
-  /** The line's color for a ride, `dotted` for a walk. */
-  rail: { colorHex: string } | 'dotted' | 'none';
+  /** The line for a ride, `dotted` for a walk. */
+  rail: TransitLine | 'dotted' | 'none';
   node: 'station' | 'stop' | 'none';
   children: ReactNode;
 }
 
 /** One row of the timeline: its part of the rail, then `children`. */
 export function RailRow({ rail, node, children }: RailRowProps): ReactElement {
-  const { colors } = useTheme();
-  const lineColor = typeof rail === 'object' ? rail.colorHex : undefined;
+  const { colors, scheme } = useTheme();
+  const lineColor = typeof rail === 'object' ? getLineColor(rail, scheme) : undefined;
   const railFrame = [styles.rail, node === 'station' && styles.railBelowStation];
   return (
     <View style={styles.row}>

@@ -42,6 +42,6 @@ export const map = {
     route: { back: 'Back to route', clear: 'Clear route' },
     line: { back: 'Back to line', clear: 'Clear line' },
     quiz: { back: 'Back to quiz', clear: 'Clear pin' },
-    routeTitle: '{{duration}} to {{destination}}',
+    destination: 'to {{name}}',
   },
 } as const;

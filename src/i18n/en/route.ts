@@ -18,6 +18,7 @@ export const route = {
   reasons: {
     best: 'Best route',
     nearest_stations: 'Nearest stations',
+    chosen_stations: 'Your stations',
     fewer_transfers: 'Fewer transfers',
     other_station: 'Different station',
     walk: 'Walk all the way',

@@ -14,10 +14,10 @@ export const common: Translation<typeof english> = {
   cityCenterOnly: 'Paris uniquement',
   nearestStationToMe: 'Station la plus proche',
   units: {
-    minutes: '{{count}} min',
-    hours: '{{hours}} h {{minutes}}',
-    meters: '{{value}} m',
-    kilometers: '{{value, number}} km',
+    minutes: '{{count}}\u00A0min',
+    hours: '{{hours}}\u00A0h\u00A0{{minutes}}',
+    meters: '{{value}}\u00A0m',
+    kilometers: '{{value, number}}\u00A0km',
   },
   modes: { metro: 'Métro', rer: 'RER', train: 'Train', tram: 'Tram', shuttle: 'Navette' },
   lineName: {

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const map: Translation<typeof englishMap> = {
   search: 'Rechercher',
-  searchPlaceholder: 'Station, lieu ou adresse',
+  searchPlaceholder: 'Station, lieu, adresse',
   settings: 'Réglages',
   offline: 'Hors ligne',
   offlineDetail:
@@ -46,6 +46,6 @@ export const map: Translation<typeof englishMap> = {
     route: { back: 'Retour à l’itinéraire', clear: 'Effacer l’itinéraire' },
     line: { back: 'Retour au plan de ligne', clear: 'Masquer la ligne' },
     quiz: { back: 'Retour au quiz', clear: 'Effacer le repère' },
-    routeTitle: '{{duration}} · {{destination}}',
+    destination: 'Arrivée\u00A0: {{name}}',
   },
 };

@@ -20,12 +20,13 @@ export const route: Translation<typeof english> = {
   transfers_other: '{{count}} changements',
   reasons: {
     best: 'Meilleur itinéraire',
-    nearest_stations: 'Stations les plus proches',
+    nearest_stations: 'Au plus près',
+    chosen_stations: 'Vos stations',
     fewer_transfers: 'Plus direct',
     other_station: 'Autre station',
     walk: 'Tout à pied',
   },
-  saving: '{{duration}} de moins, attentes comprises',
+  saving: '{{duration}} de moins, attente incluse',
   alreadyThere: {
     title: 'Vous y êtes déjà',
     sameStation: 'Le départ et l’arrivée sont identiques.',
@@ -39,7 +40,7 @@ export const route: Translation<typeof english> = {
     allowAllStations: 'Autoriser toutes les stations',
     blockedTitle: 'Aucun itinéraire',
     blockedByLine: 'Ce trajet est impossible sans cette ligne\u00A0: {{line}}.',
-    blockedByAccess: 'Aucun itinéraire n’emprunte que des stations accessibles.',
+    blockedByAccess: 'Ce trajet est impossible par les seules stations accessibles.',
   },
   walk: {
     distance: 'Environ {{distance}}',
@@ -96,7 +97,7 @@ export const route: Translation<typeof english> = {
       sncf: 'Billet SNCF',
     },
     ticketCount: '{{count}} tickets',
-    price: '{{euros, currency(EUR)}} en {{year}}',
+    price: '{{euros, currency(EUR)}}\u00A0en\u00A0{{year}}',
     airportTitle: 'Il vous faut le ticket Aéroports',
     airportMessage:
       'Demandez «\u00A0Paris Région – Aéroports\u00A0». Un ticket ordinaire n’est pas valable.',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const search: Translation<typeof english> = {
   field: {
-    search: 'Station, lieu ou adresse',
+    search: 'Station, lieu, adresse',
     origin: 'D’où partez-vous\u00a0?',
     destination: 'Où allez-vous\u00a0?',
     clear: 'Effacer la recherche',

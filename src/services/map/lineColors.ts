@@ -33,7 +33,7 @@ function lightenColor(colorHex: string): string {
 
 const darkColorsByColor: Record<string, string> = {};
 
-/** The line's published color, lightened only if it would vanish on the dark tiles. */
+/** The line's published color, lightened only if it would vanish in the dark theme. */
 export function getLineColor({ colorHex }: Line, scheme: ColorScheme): string {
   return scheme === 'light' ? colorHex : (darkColorsByColor[colorHex] ??= lightenColor(colorHex));
 }
