@@ -14,6 +14,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 const SERVICE_DAY_START_MS = 3 * HOUR_MS;
+const NIGHT_START_MINUTE = 22 * 60;
 
 const MARCH = 2;
 const OCTOBER = 9;
@@ -49,12 +50,20 @@ function getEasterMs(year: number): number {
 }
 
 /** `date` is midnight UTC of a calendar date. */
-function getDayType(date: Date): DayType {
+function isHoliday(date: Date): boolean {
   const daysAfterEaster = (date.getTime() - getEasterMs(date.getUTCFullYear())) / DAY_MS;
-  const isHoliday =
+  return (
     FIXED_HOLIDAYS.includes(date.toISOString().slice(5, 10)) ||
-    HOLIDAY_DAYS_AFTER_EASTER.includes(daysAfterEaster);
-  return isHoliday ? 'sunday' : (DAY_TYPE_BY_WEEKDAY[date.getUTCDay()] ?? 'weekday');
+    HOLIDAY_DAYS_AFTER_EASTER.includes(daysAfterEaster)
+  );
+}
+
+/** A holiday runs like a Sunday, but keeps the late trains of a Friday or a Saturday night. */
+function getDayType(date: Date, minute: number): DayType {
+  const usualType = DAY_TYPE_BY_WEEKDAY[date.getUTCDay()] ?? 'weekday';
+  if (!isHoliday(date)) return usualType;
+  const hasLateTrains = usualType === 'friday' || usualType === 'saturday';
+  return hasLateTrains && minute >= NIGHT_START_MINUTE ? 'saturday' : 'sunday';
 }
 
 /** A service day runs from 03:00 to 03:00. Its minutes keep counting through a clock change. */
@@ -63,8 +72,6 @@ export function getServiceTime(now: Date): ServiceTime {
   const parisClockMs = nowMs + getParisOffsetMs(nowMs);
   const dateMs = Math.floor((parisClockMs - SERVICE_DAY_START_MS) / DAY_MS) * DAY_MS;
   const midnightMs = dateMs - getParisOffsetMs(dateMs + DAY_MS / 2);
-  return {
-    dayType: getDayType(new Date(dateMs)),
-    minute: Math.floor((nowMs - midnightMs) / MINUTE_MS),
-  };
+  const minute = Math.floor((nowMs - midnightMs) / MINUTE_MS);
+  return { dayType: getDayType(new Date(dateMs), minute), minute };
 }

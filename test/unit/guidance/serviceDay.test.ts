@@ -10,6 +10,8 @@ test.each([
   ['the first minute of a service day', '2026-12-11T03:00+01:00', 'friday', 180],
   ['Friday evening in Los Angeles', '2026-12-11T21:00-08:00', 'saturday', 360],
   ['Monday morning in Tokyo', '2026-12-14T08:00+09:00', 'sunday', 1440],
+  ['the night of a Friday holiday', '2026-12-26T01:15+01:00', 'saturday', 1515],
+  ['the night of a Wednesday holiday', '2027-07-15T01:15+02:00', 'sunday', 1515],
   ['summer time', '2027-07-01T22:30Z', 'weekday', 1470],
   ['the start of summer time', '2027-03-28T03:00+02:00', 'sunday', 180],
   ['the repeated hour of October', '2027-10-31T02:10+01:00', 'saturday', 1630],
