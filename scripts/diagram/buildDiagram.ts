@@ -62,7 +62,7 @@ export async function buildDiagram({
   const content = readContent(contentDirectory);
   const layout = layOutNetwork(await readSource(sourceDirectory), content);
 
-  console.error(`Placing the labels of ${layout.nodes.length} stations`);
+  console.error(`Laying out the labels of ${layout.nodes.length} stations`);
   const sheets = [
     ...OVERVIEW_STYLES.map((style) => buildOverviewSheet(layout, content.majorStations, style)),
     buildDetailSheet(layout),

@@ -2,10 +2,10 @@
 import { DIAGRAM_DETAIL_LEVEL } from '@/models/diagram';
 
 import { ShapeIndex } from './geometry/ShapeIndex';
-import type { PlacedItem, PlacedLabel } from './labels/labelCandidates';
-import { placeDetailLabels } from './labels/placeDetailLabels';
-import { placeLineBadges } from './labels/placeLineBadges';
-import { placeOverviewLabels } from './labels/placeOverviewLabels';
+import type { PositionedItem, PositionedLabel } from './labels/labelCandidates';
+import { layOutDetailLabels } from './labels/layOutDetailLabels';
+import { layOutLineBadges } from './labels/layOutLineBadges';
+import { layOutOverviewLabels } from './labels/layOutOverviewLabels';
 import type { NetworkLayout, StationNode } from './layout/layOutNetwork';
 import type { MajorStation } from './readContent';
 import { CITY_FONT_SIZE, type OverviewStyle } from './style';
@@ -15,8 +15,8 @@ export interface Sheet {
   strokeScale: number;
   /** The stations whose symbol is drawn. */
   nodes: StationNode[];
-  labels: PlacedLabel[];
-  lineBadges: PlacedItem[];
+  labels: PositionedLabel[];
+  lineBadges: PositionedItem[];
 }
 
 /** As a multiple of the font size. */
@@ -24,8 +24,8 @@ const LINE_BADGE_HEIGHT = 1.25;
 
 export function buildDetailSheet(layout: NetworkLayout): Sheet {
   const { nodes } = layout;
-  const labels = placeDetailLabels(layout);
-  const lineBadges = placeLineBadges(layout, nodes, labels, LINE_BADGE_HEIGHT * CITY_FONT_SIZE);
+  const labels = layOutDetailLabels(layout);
+  const lineBadges = layOutLineBadges(layout, nodes, labels, LINE_BADGE_HEIGHT * CITY_FONT_SIZE);
   return { level: DIAGRAM_DETAIL_LEVEL, strokeScale: 1, nodes, labels, lineBadges };
 }
 
@@ -65,7 +65,7 @@ export function buildOverviewSheet(
     ...node,
     symbol: { ...node.symbol, radius: Math.max(node.symbol.radius, style.minSymbolRadius) },
   });
-  const labels = placeOverviewLabels(
+  const labels = layOutOverviewLabels(
     layout,
     majorNodes.map(enlargeSymbol),
     listOptionalNodes(minorNodes, style).map(enlargeSymbol),
@@ -81,16 +81,16 @@ export function buildOverviewSheet(
       `majorStations.json: ${crowdedNode.station.name} has no room on level ${level}: raise its minLevel`,
     );
   }
-  const occupied = new ShapeIndex<true>();
-  occupied.insert(
+  const occupiedShapes = new ShapeIndex<true>();
+  occupiedShapes.insert(
     labels.flatMap(({ node, shapes }) => [node.symbol, ...shapes]),
     true,
   );
   const unnamedNodes =
     style.optionalStations === 'all'
-      ? layout.nodes.filter(({ symbol }) => occupied.isClear([symbol], 0))
+      ? layout.nodes.filter(({ symbol }) => occupiedShapes.isClear([symbol], 0))
       : [];
   const nodes = [...unnamedNodes, ...namedNodes];
-  const lineBadges = placeLineBadges(layout, nodes, labels, LINE_BADGE_HEIGHT * fontSize);
+  const lineBadges = layOutLineBadges(layout, nodes, labels, LINE_BADGE_HEIGHT * fontSize);
   return { level, strokeScale, nodes, labels, lineBadges };
 }

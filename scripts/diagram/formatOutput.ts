@@ -5,7 +5,7 @@ import { roundToDecimals } from '../common/numbers';
 import { formatJsonRows } from '../common/writeOutputFiles';
 import type { Sheet } from './buildSheets';
 import { getShapeCenter } from './geometry/shapes';
-import type { PlacedLabel } from './labels/labelCandidates';
+import type { PositionedLabel } from './labels/labelCandidates';
 import type { StationNode } from './layout/layOutNetwork';
 
 const DECIMAL_COUNT = 2;
@@ -14,7 +14,7 @@ function roundPoint({ x, y }: PagePoint): PagePoint {
   return { x: roundToDecimals(x, DECIMAL_COUNT), y: roundToDecimals(y, DECIMAL_COUNT) };
 }
 
-function toDiagramLabel({ content: { fontSize, isBold }, items }: PlacedLabel): DiagramLabel {
+function toDiagramLabel({ content: { fontSize, isBold }, items }: PositionedLabel): DiagramLabel {
   const rows = items.flatMap(({ content, start, end }) =>
     typeof content === 'string'
       ? { text: content, start: roundPoint(start), end: roundPoint(end) }

@@ -11,12 +11,13 @@ import { indexArtwork } from './layout/obstacles';
  * that overlaps a line, and each symbol that overlaps a line that does not serve its station.
  */
 export function listOverlaps(layout: NetworkLayout, { level, nodes, labels }: Sheet): string[] {
-  const drawn = level === DIAGRAM_DETAIL_LEVEL ? indexArtwork(layout) : new ShapeIndex<string>();
+  const drawnShapes =
+    level === DIAGRAM_DETAIL_LEVEL ? indexArtwork(layout) : new ShapeIndex<string>();
   const elements = [
     ...nodes.map(({ station, symbol }) => ({
       description: `the symbol of ${station.name}`,
       shapes: [symbol],
-      allowed: [
+      allowedObstacles: [
         'a connector',
         ...station.lineIds.map((lineId) => `line ${getLine(lineId).shortName}`),
       ],
@@ -24,12 +25,14 @@ export function listOverlaps(layout: NetworkLayout, { level, nodes, labels }: Sh
     ...labels.map(({ node, shapes }) => ({
       description: `the label of ${node.station.name}`,
       shapes,
-      allowed: [] as string[],
+      allowedObstacles: [] as string[],
     })),
   ];
-  return elements.flatMap(({ description, shapes, allowed }) => {
-    const obstacles = drawn.listNear(shapes, 0).filter((obstacle) => !allowed.includes(obstacle));
-    drawn.insert(shapes, description);
+  return elements.flatMap(({ description, shapes, allowedObstacles }) => {
+    const obstacles = drawnShapes
+      .listNear(shapes, 0)
+      .filter((obstacle) => !allowedObstacles.includes(obstacle));
+    drawnShapes.insert(shapes, description);
     return obstacles.map((obstacle) => `level ${level}: ${description} overlaps ${obstacle}`);
   });
 }

@@ -2,11 +2,11 @@
 import path from 'node:path';
 import { z } from 'zod';
 
+import { computeDistance } from '@/services/geo/points';
 import { listLines } from '@/services/transit/lines';
 import { listStations } from '@/services/transit/stations';
 
 import { readJsonFile } from '../common/readJsonFile';
-import { computeDistance } from '../tiles/geometry';
 import { roundCorners } from './geometry/paths';
 import { toPagePoint } from './style';
 

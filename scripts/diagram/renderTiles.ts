@@ -1,11 +1,11 @@
 import type { DiagramColors } from '@/constants/diagramStyle';
 import { DIAGRAM_PAGE_SIZE } from '@/models/diagram';
+import { createCenteredBounds, type Bounds } from '@/services/geo/bounds';
 import { TILE_SIZE_POINTS } from '@/services/geo/mercator';
 import { intersectsBounds } from '@/services/map/camera';
 
 import { createPaletteEncoder, type Blend } from '../common/createPaletteEncoder';
 import type { RenderedTile } from '../common/writeTileArchive';
-import { createCenteredBox, type Box } from '../tiles/geometry';
 import type { Graphic } from './draw/svg';
 
 /** One image pixel per device pixel on a 3x screen. */
@@ -14,7 +14,11 @@ const TILE_SIZE_PIXELS = 3 * TILE_SIZE_POINTS;
 const SHADES_PER_EDGE = 2;
 
 /** Renders the square `box` of the page. Its palette is the colors that its graphics use. */
-function renderBox(graphics: readonly Graphic[], box: Box, colors: DiagramColors): Promise<Buffer> {
+function renderBox(
+  graphics: readonly Graphic[],
+  box: Bounds,
+  colors: DiagramColors,
+): Promise<Buffer> {
   const size = box.maxX - box.minX;
   const svg =
     `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE_PIXELS}" height="${TILE_SIZE_PIXELS}" ` +
@@ -36,8 +40,8 @@ export async function renderTiles(
 ): Promise<RenderedTile[]> {
   const indexes = [...Array(2 ** z).keys()];
   const size = DIAGRAM_PAGE_SIZE / indexes.length;
-  const getTileBox = (x: number, y: number): Box =>
-    createCenteredBox({ x: (x + 0.5) * size, y: (y + 0.5) * size }, size);
+  const getTileBox = (x: number, y: number): Bounds =>
+    createCenteredBounds({ x: (x + 0.5) * size, y: (y + 0.5) * size }, size);
   const blankImage = await renderBox([], getTileBox(0, 0), colors);
 
   async function renderTile(x: number, y: number): Promise<RenderedTile> {

@@ -1,11 +1,10 @@
 /** The dimensions of the drawing, in page units. */
 import { DIAGRAM_PAGE_SIZE, type PagePoint } from '@/models/diagram';
 import type { TransitMode } from '@/models/transit';
-
-import type { Box } from '../tiles/geometry';
+import type { Bounds } from '@/services/geo/bounds';
 
 /** The part of the page that holds the drawing. */
-export const DRAWING_BOX: Box = { minX: 4, minY: 56, maxX: DIAGRAM_PAGE_SIZE - 4, maxY: 712 };
+export const DRAWING_BOX: Bounds = { minX: 4, minY: 56, maxX: DIAGRAM_PAGE_SIZE - 4, maxY: 712 };
 
 /** Converts the publisher's coordinates, whose y points up. content/diagram uses them too. */
 export function toPagePoint(sourceX: number, sourceY: number): PagePoint {

@@ -2,13 +2,14 @@ import { encode } from '@googlemaps/polyline-codec';
 import simplify from 'simplify-js';
 
 import type { Line, Station, Track, TransitMode } from '@/models/transit';
+import type { Point } from '@/services/geo/points';
 import { computeBounds } from '@/services/map/camera';
 import { DETAIL_LEVELS, type DetailLevel } from '@/services/map/detailLevels';
 import { OVERLAY_PRECISION, type EncodedLevel, type EncodedOverlay } from '@/services/map/mapData';
 
 import { layOutStation } from './layOutStation';
 import { rankStations } from './rankStations';
-import { SAMPLE_SPACING, samplePaths, type Point, type SampledPath } from './samplePaths';
+import { SAMPLE_SPACING, samplePaths, type SampledPath } from './samplePaths';
 import { listSamplesNear, separatePaths, type SampleTree } from './separatePaths';
 
 export interface OverlaySource {

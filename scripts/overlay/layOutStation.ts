@@ -1,10 +1,10 @@
 import type { Station } from '@/models/transit';
+import { computeDistance, type Point } from '@/services/geo/points';
 import type { DetailLevel } from '@/services/map/detailLevels';
 import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from '@/services/map/labelText';
 import { findMinimum } from '@/utils/findMinimum';
 import { computeMean } from '../common/numbers';
 
-import { computeDistance, type Point } from './samplePaths';
 import { listSamplesNear, type SeparatedSample, type SampleTree } from './separatePaths';
 
 export interface StationLayout {

@@ -1,14 +1,11 @@
 import type { Line, Track } from '@/models/transit';
 import { getWorldSize, projectCoordinate } from '@/services/geo/mercator';
+import { scalePoint, type Point } from '@/services/geo/points';
 import { chainTracks } from '@/services/map/chainTracks';
 import { getLineWidth, type DetailLevel } from '@/services/map/detailLevels';
+import { measureLine } from '../common/measureLine';
 
 /** In points at the level's zoom. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
 export interface Sample extends Point {
   /** Set where the line calls at a station. */
   stationId?: string;
@@ -24,28 +21,13 @@ export interface SampledPath {
 export const SAMPLE_SPACING = 2;
 const SMOOTHING_PASS_COUNT = 4;
 
-export function computeDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
-}
-
 /** Returns evenly spaced points along `points`, both ends included. */
 function resamplePoints(points: Point[]): Sample[] {
-  const lengths = points.slice(1).map((point, index) => computeDistance(points[index], point));
-  const totalLength = lengths.reduce((sum, length) => sum + length, 0);
-  const stepCount = Math.max(1, Math.round(totalLength / SAMPLE_SPACING));
-  const samples: Sample[] = [];
-  let index = 0;
-  let segmentStart = 0;
-  for (let step = 0; step <= stepCount; step++) {
-    const distance = (totalLength * step) / stepCount;
-    while (index < lengths.length - 1 && segmentStart + lengths[index] < distance) {
-      segmentStart += lengths[index++];
-    }
-    const ratio = lengths[index] === 0 ? 0 : (distance - segmentStart) / lengths[index];
-    const [from, to] = [points[index], points[index + 1]];
-    samples.push({ x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio });
-  }
-  return samples;
+  const { length, getPointAt } = measureLine(points);
+  const stepCount = Math.max(1, Math.round(length / SAMPLE_SPACING));
+  return Array.from({ length: stepCount + 1 }, (_, step) =>
+    getPointAt((length * step) / stepCount),
+  );
 }
 
 /** Rounds corners and removes the jogs between surveyed tracks. The two ends stay fixed. */
@@ -75,9 +57,7 @@ export function samplePaths(
 
   function sampleTrack(track: Track): Sample[] {
     const points = track.coordinates.map(projectCoordinate);
-    const samples = resamplePoints(
-      points.map(({ x, y }) => ({ x: x * worldSize, y: y * worldSize })),
-    );
+    const samples = resamplePoints(points.map((point) => scalePoint(point, worldSize)));
     samples[0].stationId = track.fromStationId;
     samples[samples.length - 1].stationId = track.toStationId;
     return samples;

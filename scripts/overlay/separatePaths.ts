@@ -3,18 +3,13 @@
  * offsets with the lowest cost (Viterbi), where covering an earlier path costs far more than
  * leaving the real track.
  */
-import RBush, { type BBox } from 'rbush';
+import RBush from 'rbush';
+import { createCenteredBounds, type Bounds } from '@/services/geo/bounds';
+import { computeDistance, type Point } from '@/services/geo/points';
 
-import {
-  computeDistance,
-  SAMPLE_SPACING,
-  smoothSamples,
-  type Point,
-  type Sample,
-  type SampledPath,
-} from './samplePaths';
+import { SAMPLE_SPACING, smoothSamples, type Sample, type SampledPath } from './samplePaths';
 
-export interface SeparatedSample extends Sample, BBox {
+export interface SeparatedSample extends Sample, Bounds {
   path: SampledPath;
   /** Unit vector along the path. */
   direction: Point;
@@ -36,10 +31,10 @@ const JUNCTION_GAP_COST = 1000;
 
 export function listSamplesNear(
   tree: SampleTree,
-  { x, y }: Point,
+  center: Point,
   radius: number,
 ): SeparatedSample[] {
-  return tree.search({ minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius });
+  return tree.search(createCenteredBounds(center, 2 * radius));
 }
 
 function getDirection(samples: Sample[], index: number): Point {

@@ -1,12 +1,9 @@
+import type { Bounds } from '@/services/geo/bounds';
+import type { Point } from '@/services/geo/points';
 import type { TileAddress } from '@/services/tiles/tileArchive';
-
-import type { Box, Point } from './geometry';
 
 /** The zoom of the source tiles that hold every street name, building and point of interest. */
 export const DETAIL_ZOOM = 14;
-
-/** The length of one WorldPoint unit at the latitude of Paris. */
-export const METERS_PER_WORLD_UNIT = 26_370_000;
 
 /** A feature of the OpenMapTiles schema. An absent property is an empty string. */
 export interface Feature {
@@ -22,7 +19,7 @@ export interface Feature {
 }
 
 export interface VectorSource {
-  bounds: Box;
+  bounds: Bounds;
   listTiles(zoom: number): TileAddress[];
   /** Falls back on the nearest ancestor of a missing tile; empty outside the source. */
   readFeatures(address: TileAddress, layerName: string): Feature[];

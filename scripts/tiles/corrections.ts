@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { computeBounds, containsBounds, type Bounds } from '@/services/geo/bounds';
 import { projectCoordinate } from '@/services/geo/mercator';
 import type { TileAddress } from '@/services/tiles/tileArchive';
 
-import { computeBox, containsBox, type Box } from './geometry';
 import { DETAIL_ZOOM, readZoomFeatures, type Feature, type VectorSource } from './VectorSource';
 
 const coordinateSchema = z.strictObject({
@@ -22,7 +22,7 @@ const areaSchema = z
   .strictObject({ name: nameSchema, northWest: coordinateSchema, southEast: coordinateSchema })
   .transform(({ name, northWest, southEast }) => ({
     name,
-    box: computeBox([northWest, southEast].map(projectCoordinate)),
+    box: computeBounds([northWest, southEast].map(projectCoordinate)),
   }));
 
 export const correctionsSchema = z.strictObject({
@@ -41,8 +41,8 @@ export const correctionsSchema = z.strictObject({
 
 export type Corrections = z.infer<typeof correctionsSchema>;
 
-function isWithin(box: Box, feature: Feature): boolean {
-  return containsBox(box, computeBox(feature.parts.flat()));
+function isWithin(box: Bounds, feature: Feature): boolean {
+  return containsBounds(box, computeBounds(feature.parts.flat()));
 }
 
 /** Returns a view of `source` with `corrections` applied. */

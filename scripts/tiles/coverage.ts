@@ -1,16 +1,17 @@
 /** Decides which tiles the archive holds, and in which order. */
 import type { Coordinate } from '@/models/geo';
+import { createCenteredBounds, padBounds, type Bounds } from '@/services/geo/bounds';
 import { PARIS_CENTER } from '@/services/geo/distance';
 import { projectCoordinate } from '@/services/geo/mercator';
+import { computeDistance } from '@/services/geo/points';
 import { formatTileKey, type TileAddress } from '@/services/tiles/tileArchive';
 
-import { computeDistance, createCenteredBox, padBox, type Box } from './geometry';
 import type { VectorSource } from './VectorSource';
 
 /** The surroundings of `focusAreas` and `sights` get every zoom, even where the source stops. */
 export interface CoverageInputs {
   source: VectorSource;
-  focusAreas: readonly Box[];
+  focusAreas: readonly Bounds[];
   sights: readonly Coordinate[];
 }
 
@@ -20,21 +21,16 @@ export const MAX_REGION_ZOOM = 12;
 /** Half a phone's height, so that a camera at the edge of the region shows land all round. */
 const BORDER_TILE_COUNT = 2;
 
-export function getTileBox({ z, x, y }: TileAddress): Box {
-  const size = 2 ** -z;
-  return { minX: x * size, minY: y * size, maxX: (x + 1) * size, maxY: (y + 1) * size };
-}
-
 export function getParentTile({ z, x, y }: TileAddress): TileAddress {
   return { z: z - 1, x: x >> 1, y: y >> 1 };
 }
 
 /** Adds a margin of one tile, because a terminus (Dreux) lies just outside the source. */
-export function getCameraBounds(regionBox: Box): Box {
-  return padBox(regionBox, 2 ** -MAX_REGION_ZOOM);
+export function getCameraBounds(regionBox: Bounds): Bounds {
+  return padBounds(regionBox, 2 ** -MAX_REGION_ZOOM);
 }
 
-export function listTilesInBox(box: Box, z: number): TileAddress[] {
+export function listTilesInBounds(box: Bounds, z: number): TileAddress[] {
   const tiles: TileAddress[] = [];
   for (let x = Math.floor(box.minX * 2 ** z); x < box.maxX * 2 ** z; x += 1) {
     for (let y = Math.floor(box.minY * 2 ** z); y < box.maxY * 2 ** z; y += 1) {
@@ -44,9 +40,9 @@ export function listTilesInBox(box: Box, z: number): TileAddress[] {
   return tiles;
 }
 
-export function isTileInAreas(address: TileAddress, areas: readonly Box[]): boolean {
+export function isTileInAreas(address: TileAddress, areas: readonly Bounds[]): boolean {
   return areas
-    .flatMap((area) => listTilesInBox(area, address.z))
+    .flatMap((area) => listTilesInBounds(area, address.z))
     .some(({ x, y }) => x === address.x && y === address.y);
 }
 
@@ -62,13 +58,13 @@ export function listOutputTiles(
 ): TileAddress[] {
   const tileSize = 2 ** -zoom;
   const addedAreas = [
-    ...focusAreas.map((area) => padBox(area, tileSize)),
-    ...sights.map((sight) => createCenteredBox(projectCoordinate(sight), tileSize)),
+    ...focusAreas.map((area) => padBounds(area, tileSize)),
+    ...sights.map((sight) => createCenteredBounds(projectCoordinate(sight), tileSize)),
   ];
   const tiles =
     zoom <= MAX_REGION_ZOOM
-      ? listTilesInBox(padBox(source.bounds, BORDER_TILE_COUNT * tileSize), zoom)
-      : [...source.listTiles(zoom), ...addedAreas.flatMap((area) => listTilesInBox(area, zoom))];
+      ? listTilesInBounds(padBounds(source.bounds, BORDER_TILE_COUNT * tileSize), zoom)
+      : [...source.listTiles(zoom), ...addedAreas.flatMap((area) => listTilesInBounds(area, zoom))];
   return [...new Map(tiles.map((tile) => [formatTileKey(tile), tile])).values()].sort(
     (first, second) => computeDistanceToCenter(first) - computeDistanceToCenter(second),
   );

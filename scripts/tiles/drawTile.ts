@@ -2,14 +2,15 @@
 import type RBush from 'rbush';
 
 import { getWorldSize, TILE_SIZE_POINTS } from '@/services/geo/mercator';
+import type { Point } from '@/services/geo/points';
 import { TILE_SIZE_PIXELS, type TileAddress } from '@/services/tiles/tileArchive';
+import { getTileBounds } from '@/services/tiles/visibleTiles';
 import { groupItems } from '@/utils/groupItems';
 
 import { roundToDecimals } from '../common/numbers';
-import { getTileBox } from './coverage';
+import { computeArea } from '../common/polygons';
 import type { Footprint } from './footprints';
-import { computeArea, type Point } from './geometry';
-import type { PlacedGlyph } from './labels/LabelLayout';
+import type { StyledGlyph } from './labels/LabelLayout';
 import { GROUND_STYLES, WAY_STYLES, type LayerStyle } from './layerStyles';
 import type { TileColors } from './tileColors';
 import type { VectorSource } from './VectorSource';
@@ -17,7 +18,7 @@ import type { VectorSource } from './VectorSource';
 export interface TileContent {
   source: VectorSource;
   footprintIndex: RBush<Footprint>;
-  glyphs: readonly PlacedGlyph[];
+  glyphs: readonly StyledGlyph[];
   /** When false, shapes are aliased and text has four levels, which saves a third of the size. */
   isAntialiased: boolean;
 }
@@ -78,7 +79,7 @@ function drawFootprints(
   colors: TileColors,
 ): string[] {
   if (address.z < MIN_FOOTPRINT_ZOOM) return [];
-  const groups = groupItems(index.search(getTileBox(address)), (footprint) => footprint.color);
+  const groups = groupItems(index.search(getTileBounds(address)), (footprint) => footprint.color);
   return (['building', 'landmark'] as const).map(
     (color) =>
       `<path fill="${colors[color]}" d="${formatPathData(groups.get(color) ?? [], address)}"/>`,

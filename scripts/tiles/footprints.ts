@@ -1,10 +1,13 @@
 /** Selects the few buildings that the map draws. Drawing them all would double its size. */
 import RBush from 'rbush';
+import { computeBounds, type Bounds } from '@/services/geo/bounds';
+import { METERS_PER_WORLD_UNIT } from '@/services/geo/mercator';
+import type { Point } from '@/services/geo/points';
+import { computeArea, isInsidePolygon } from '../common/polygons';
 
-import { computeArea, computeBox, containsPoint, type Box, type Point } from './geometry';
-import { DETAIL_ZOOM, METERS_PER_WORLD_UNIT, type VectorSource } from './VectorSource';
+import { DETAIL_ZOOM, type VectorSource } from './VectorSource';
 
-export interface Footprint extends Box {
+export interface Footprint extends Bounds {
   parts: Point[][];
   color: 'landmark' | 'building';
 }
@@ -35,10 +38,10 @@ export function indexFootprints(source: VectorSource): RBush<Footprint> {
       const squareMeters = computeArea(parts) * METERS_PER_WORLD_UNIT ** 2;
       if (squareMeters < MIN_LANDMARK_SQUARE_METERS) continue;
       // The outer ring alone is tested, since a palace's point is often in its courtyard.
-      const isLandmark = landmarkPoints.some((point) => containsPoint([parts[0]], point));
+      const isLandmark = landmarkPoints.some((point) => isInsidePolygon([parts[0]], point));
       if (isLandmark || squareMeters >= MIN_BUILDING_SQUARE_METERS) {
         const color = isLandmark ? 'landmark' : 'building';
-        footprints.push({ ...computeBox(parts.flat()), parts, color });
+        footprints.push({ ...computeBounds(parts.flat()), parts, color });
       }
     }
   }

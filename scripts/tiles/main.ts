@@ -16,15 +16,15 @@ const USAGE =
   'usage: npm run data:tiles -- --mbtiles FILE --populations FILE [--corrections FILE] [--output DIRECTORY]';
 
 /** Per zoom, the left, top, right and bottom of each place name in turn, in whole points. */
-function formatPlaceBoxes(renderedZooms: readonly RenderedZoom[]): string {
-  const entries = renderedZooms.map(({ zoom, placeBoxes }) => [
+function formatLabelBounds(renderedZooms: readonly RenderedZoom[]): string {
+  const entries = renderedZooms.map(({ zoom, pointLabelBounds }) => [
     zoom,
-    placeBoxes.flatMap((box) => [box.minX, box.minY, box.maxX, box.maxY]).map(Math.round),
+    pointLabelBounds.flatMap((box) => [box.minX, box.minY, box.maxX, box.maxY]).map(Math.round),
   ]);
   return `${JSON.stringify(Object.fromEntries(entries))}\n`;
 }
 
-runCommand(async () => {
+void runCommand(async () => {
   const { values } = parseArgs({
     options: {
       mbtiles: { type: 'string' },
@@ -59,5 +59,5 @@ runCommand(async () => {
       `street-${scheme}: ${tileCount} tiles, ${(extractedByteCount / 1e6).toFixed(1)} MB`,
     );
   }
-  writeOutputFiles(values.output, { 'street-labels.json': formatPlaceBoxes(renderedZooms) });
+  writeOutputFiles(values.output, { 'street-labels.json': formatLabelBounds(renderedZooms) });
 });

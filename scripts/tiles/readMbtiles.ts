@@ -3,10 +3,11 @@ import Database from 'better-sqlite3';
 import { gunzipSync } from 'node:zlib';
 import Pbf from 'pbf';
 
+import { computeBounds, listCorners } from '@/services/geo/bounds';
 import { formatTileKey, type TileAddress } from '@/services/tiles/tileArchive';
+import { getTileBounds } from '@/services/tiles/visibleTiles';
 
-import { getParentTile, getTileBox, MAX_REGION_ZOOM } from './coverage';
-import { computeBox } from './geometry';
+import { getParentTile, MAX_REGION_ZOOM } from './coverage';
 import { DETAIL_ZOOM, type Feature, type VectorSource } from './VectorSource';
 
 interface SourceTile extends TileAddress {
@@ -73,11 +74,6 @@ export function readMbtiles(filePath: string): VectorSource {
     ).filter((feature) => feature.parts.length > 0);
   }
 
-  const regionCorners = listTiles(MAX_REGION_ZOOM)
-    .map(getTileBox)
-    .flatMap((box) => [
-      { x: box.minX, y: box.minY },
-      { x: box.maxX, y: box.maxY },
-    ]);
-  return { bounds: computeBox(regionCorners), listTiles, readFeatures };
+  const regionCorners = listTiles(MAX_REGION_ZOOM).map(getTileBounds).flatMap(listCorners);
+  return { bounds: computeBounds(regionCorners), listTiles, readFeatures };
 }

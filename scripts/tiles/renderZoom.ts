@@ -1,24 +1,24 @@
 import { availableParallelism } from 'node:os';
 
 import type { ColorScheme } from '@/models/settings';
+import type { Bounds } from '@/services/geo/bounds';
 import type { TileAddress } from '@/services/tiles/tileArchive';
 
 import type { RenderedTile } from '../common/writeTileArchive';
 import { isTileInAreas } from './coverage';
 import { createTileEncoder } from './createTileEncoder';
 import { drawTile, type TileContent } from './drawTile';
-import type { Box } from './geometry';
 import { layOutLabels, type LabelInputs } from './labels/layOutLabels';
 import { tileColors, type TileColors } from './tileColors';
 
 export interface MapInputs extends LabelInputs, Pick<TileContent, 'source' | 'footprintIndex'> {
-  focusAreas: readonly Box[];
+  focusAreas: readonly Bounds[];
 }
 
 export interface RenderedZoom {
   zoom: number;
   tiles: Record<ColorScheme, RenderedTile[]>;
-  placeBoxes: Box[];
+  pointLabelBounds: Bounds[];
 }
 
 /** Up to this zoom, tiles are few enough to be antialiased everywhere. */
@@ -30,7 +30,7 @@ export async function renderZoom(
   zoom: number,
   pyramid: readonly TileAddress[],
 ): Promise<RenderedZoom> {
-  const { layout, placeBoxes } = layOutLabels(inputs, zoom, pyramid);
+  const { layout, pointLabelBounds } = layOutLabels(inputs, zoom, pyramid);
   const addresses = pyramid.filter(({ z }) => z === zoom);
 
   async function renderTheme(colors: TileColors): Promise<RenderedTile[]> {
@@ -54,5 +54,5 @@ export async function renderZoom(
 
   const light = await renderTheme(tileColors.light);
   const dark = await renderTheme(tileColors.dark);
-  return { zoom, tiles: { light, dark }, placeBoxes };
+  return { zoom, tiles: { light, dark }, pointLabelBounds };
 }

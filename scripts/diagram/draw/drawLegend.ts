@@ -5,7 +5,7 @@ import { diagram as frenchTexts } from '@/i18n/fr/diagram';
 import type { PagePoint, RoundedShape } from '@/models/diagram';
 import type { ColorScheme } from '@/models/settings';
 import { TRANSIT_MODES, type Line, type TransitMode } from '@/models/transit';
-import { listCorners } from '@/services/diagram/pageGeometry';
+import { listCorners } from '@/services/geo/bounds';
 import { listLines } from '@/services/transit/lines';
 
 import { offsetPoint } from '../geometry/shapes';
@@ -36,9 +36,9 @@ const TITLE_FONT_SIZE = 4.2;
 /** `origin` is the top left corner of the legend's content. */
 export function getLegendShape({ x, y }: PagePoint): RoundedShape {
   const margin = PADDING - CORNER_RADIUS;
-  const [left, right] = [x - margin, x + CONTENT_WIDTH + margin];
-  const [top, bottom] = [y - margin, y + (COLUMNS[0].length + 1) * ROW_HEIGHT + margin];
-  return { points: listCorners(left, top, right, bottom), radius: CORNER_RADIUS };
+  const [minX, maxX] = [x - margin, x + CONTENT_WIDTH + margin];
+  const [minY, maxY] = [y - margin, y + (COLUMNS[0].length + 1) * ROW_HEIGHT + margin];
+  return { points: listCorners({ minX, minY, maxX, maxY }), radius: CORNER_RADIUS };
 }
 
 function getSampleLine(mode: TransitMode): Line {

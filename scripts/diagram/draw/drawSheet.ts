@@ -2,11 +2,12 @@ import { diagramColors, type DiagramColors } from '@/constants/diagramStyle';
 import { DIAGRAM_DETAIL_LEVEL } from '@/models/diagram';
 import type { ColorScheme } from '@/models/settings';
 import type { TransitMode } from '@/models/transit';
+import { interpolatePoint } from '@/services/geo/points';
 import { getLine, listLines } from '@/services/transit/lines';
 
-import { containsPoint, interpolatePoint } from '../../tiles/geometry';
+import { isInsidePolygon } from '../../common/polygons';
 import type { Sheet } from '../buildSheets';
-import type { PlacedItem, PlacedLabel } from '../labels/labelCandidates';
+import type { PositionedItem, PositionedLabel } from '../labels/labelCandidates';
 import type { NetworkLayout } from '../layout/layOutNetwork';
 import type { Background } from '../readContent';
 import { CITY_FONT_SIZE } from '../style';
@@ -42,7 +43,7 @@ function drawLines({ tracks }: NetworkLayout, scheme: ColorScheme, scale: number
 }
 
 function drawName(
-  { items, content: { fontSize, isBold } }: PlacedLabel,
+  { items, content: { fontSize, isBold } }: PositionedLabel,
   color: string,
   haloWidth = 0,
 ): Graphic[] {
@@ -58,7 +59,7 @@ function drawName(
   );
 }
 
-function drawBadges(items: readonly PlacedItem[], colors: DiagramColors): Graphic[] {
+function drawBadges(items: readonly PositionedItem[], colors: DiagramColors): Graphic[] {
   return items.flatMap(({ content, start, end, height }) =>
     typeof content === 'string'
       ? []
@@ -81,7 +82,7 @@ export function drawSheet(layout: NetworkLayout, sheet: Sheet, scheme: ColorSche
   ];
   const drawHalos = (): Graphic[] =>
     labels.flatMap((label) => {
-      const isInCity = containsPoint([background.city], label.node.symbol.points[0]);
+      const isInCity = isInsidePolygon([background.city], label.node.symbol.points[0]);
       return drawName(label, isInCity ? colors.city : colors.paper, HALO_WIDTH);
     });
 

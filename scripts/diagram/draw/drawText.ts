@@ -1,9 +1,9 @@
 /** Text is drawn as glyph outlines, so that the result does not depend on installed fonts. */
 import { DIAGRAM_LETTER_SPACING } from '@/constants/diagramStyle';
 import type { PagePoint } from '@/models/diagram';
+import { createCenteredBounds } from '@/services/geo/bounds';
 
-import { createCenteredBox } from '../../tiles/geometry';
-import { typesetText, type FontStyle, type TextRun } from '../../tiles/labels/typesetText';
+import { typesetText, type FontStyle, type TextRun } from '../../common/typesetText';
 import type { Graphic } from './svg';
 
 type FontName = FontStyle['fontName'];
@@ -17,7 +17,7 @@ interface TextOptions {
   outlineWidth?: number;
 }
 
-function typeset(text: string, fontName: FontName, fontSize: number): TextRun {
+function typesetDiagramText(text: string, fontName: FontName, fontSize: number): TextRun {
   return typesetText(text, {
     fontName,
     fontSize,
@@ -26,7 +26,7 @@ function typeset(text: string, fontName: FontName, fontSize: number): TextRun {
 }
 
 export function measureText(text: string, fontName: FontName, fontSize: number): number {
-  return typeset(text, fontName, fontSize).width;
+  return typesetDiagramText(text, fontName, fontSize).width;
 }
 
 export function drawText(
@@ -34,7 +34,7 @@ export function drawText(
   center: PagePoint,
   { fontName, fontSize, color, angle = 0, outlineWidth = 0 }: TextOptions,
 ): Graphic {
-  const { width, glyphs } = typeset(text, fontName, fontSize);
+  const { width, glyphs } = typesetDiagramText(text, fontName, fontSize);
   const paths = glyphs.map(({ outline, offset }) => {
     const scale = fontSize / outline.unitsPerEm;
     return (
@@ -46,6 +46,6 @@ export function drawText(
     markup:
       `<g transform="translate(${center.x} ${center.y}) rotate(${angle})" fill="${color}" ` +
       `stroke="${color}" stroke-linejoin="round">${paths.join('')}</g>`,
-    box: createCenteredBox(center, width + 2 * fontSize),
+    box: createCenteredBounds(center, width + 2 * fontSize),
   };
 }

@@ -1,11 +1,10 @@
 import type { PagePoint, RoundedShape } from '@/models/diagram';
-
-import { computeBox, padBox, type Box } from '../../tiles/geometry';
+import { computeBounds, padBounds, type Bounds } from '@/services/geo/bounds';
 
 /** SVG markup in page units. `box` lets a tile skip what lies outside it. */
 export interface Graphic {
   markup: string;
-  box: Box;
+  box: Bounds;
 }
 
 export function formatPoints(points: readonly PagePoint[]): string {
@@ -23,14 +22,14 @@ export function drawStroke(
     markup:
       `<polyline points="${formatPoints(points)}" fill="none" stroke="${color}" stroke-width="${width}" ` +
       `stroke-dasharray="${dashes}" stroke-linecap="round" stroke-linejoin="round"/>`,
-    box: padBox(computeBox(points), width),
+    box: padBounds(computeBounds(points), width),
   };
 }
 
 export function drawPolygon(points: readonly PagePoint[], color: string): Graphic {
   return {
     markup: `<polygon points="${formatPoints(points)}" fill="${color}"/>`,
-    box: computeBox(points),
+    box: computeBounds(points),
   };
 }
 
@@ -42,5 +41,5 @@ export function drawShape({ points, radius }: RoundedShape, color: string, inset
       ? `<circle cx="${x}" cy="${y}" r="${radius - inset}" fill="${color}"/>`
       : `<polygon points="${formatPoints(points)}" fill="${color}" stroke="${color}" ` +
         `stroke-width="${2 * (radius - inset)}" stroke-linejoin="round"/>`;
-  return { markup, box: padBox(computeBox(points), radius - inset) };
+  return { markup, box: padBounds(computeBounds(points), radius - inset) };
 }

@@ -1,7 +1,6 @@
 import type { PagePoint } from '@/models/diagram';
-import { findNearestPoint } from '@/services/diagram/pageGeometry';
+import { computeDistance, findNearestPoint } from '@/services/geo/points';
 
-import { computeDistance } from '../../tiles/geometry';
 import { computeAngle, offsetPoint } from './shapes';
 
 export interface Corner extends PagePoint {

@@ -3,10 +3,9 @@ import {
   computeCrossProduct,
   listShapeEdges,
   measureShapeDistance,
-  type Segment,
-} from '@/services/diagram/pageGeometry';
-
-import { computeBox, computeDistance, padBox, type Box } from '../../tiles/geometry';
+} from '@/services/diagram/shapeGeometry';
+import { computeBounds, getBoundsCenter, padBounds, type Bounds } from '@/services/geo/bounds';
+import { computeDistance, type Segment } from '@/services/geo/points';
 
 /** `angle` is in degrees, clockwise from the x axis. */
 export function offsetPoint({ x, y }: PagePoint, angle: number, distance: number): PagePoint {
@@ -18,13 +17,12 @@ export function computeAngle(from: PagePoint, to: PagePoint): number {
   return (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
 }
 
-export function getShapeBox({ points, radius }: RoundedShape): Box {
-  return padBox(computeBox(points), radius);
+export function getShapeBounds({ points, radius }: RoundedShape): Bounds {
+  return padBounds(computeBounds(points), radius);
 }
 
 export function getShapeCenter({ points }: RoundedShape): PagePoint {
-  const { minX, minY, maxX, maxY } = computeBox(points);
-  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  return getBoundsCenter(computeBounds(points));
 }
 
 /** Returns the rectangle with rounded corners whose midline runs from `start` to `end`. */

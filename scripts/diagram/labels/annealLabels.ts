@@ -1,10 +1,10 @@
 /** Chooses one candidate per label by simulated annealing. The seed makes the result repeatable. */
+import { computeBounds, padBounds, type Bounds } from '@/services/geo/bounds';
 import { intersectsBounds } from '@/services/map/camera';
 
 import { createSeededRandom, pickRandomItem } from '../../common/seededRandom';
-import { computeBox, padBox, type Box } from '../../tiles/geometry';
 import { measureGap } from '../geometry/shapes';
-import type { PlacedLabel } from './labelCandidates';
+import type { PositionedLabel } from './labelCandidates';
 
 const SEED = 1;
 const SWEEP_COUNT = 1500;
@@ -17,8 +17,8 @@ const OVERLAP_COST = 60;
 const PREFERRED_LABEL_GAP = 1.1;
 const CROWDING_COST = 4;
 
-function computePairCost(first: PlacedLabel, second: PlacedLabel): number {
-  if (!intersectsBounds(padBox(first.box, PREFERRED_LABEL_GAP), second.box)) return 0;
+function computePairCost(first: PositionedLabel, second: PositionedLabel): number {
+  if (!intersectsBounds(padBounds(first.box, PREFERRED_LABEL_GAP), second.box)) return 0;
   let gap = PREFERRED_LABEL_GAP;
   for (const shape of first.shapes) {
     for (const other of second.shapes) {
@@ -29,22 +29,22 @@ function computePairCost(first: PlacedLabel, second: PlacedLabel): number {
   return CROWDING_COST * (PREFERRED_LABEL_GAP - gap);
 }
 
-function getReachBox(candidates: readonly PlacedLabel[]): Box {
+function getReachBounds(candidates: readonly PositionedLabel[]): Bounds {
   const points = candidates.flatMap(({ shapes }) => shapes.flatMap((shape) => shape.points));
-  return padBox(computeBox(points), PREFERRED_LABEL_GAP);
+  return padBounds(computeBounds(points), PREFERRED_LABEL_GAP);
 }
 
 /** Each list is non-empty and sorted by cost. Labels may still overlap if they have no room. */
-export function annealLabels(candidateLists: readonly PlacedLabel[][]): PlacedLabel[] {
+export function annealLabels(candidateLists: readonly PositionedLabel[][]): PositionedLabel[] {
   const random = createSeededRandom(SEED);
   const labels = candidateLists.map(([cheapest]) => cheapest);
-  const reachBoxes = candidateLists.map(getReachBox);
+  const reachBoxes = candidateLists.map(getReachBounds);
   const neighborIndexes = reachBoxes.map((box, index) =>
     [...reachBoxes.keys()].filter(
       (other) => other !== index && intersectsBounds(box, reachBoxes[other]),
     ),
   );
-  const computeCost = (label: PlacedLabel, index: number): number =>
+  const computeCost = (label: PositionedLabel, index: number): number =>
     neighborIndexes[index].reduce(
       (sum, other) => sum + computePairCost(label, labels[other]),
       label.cost,

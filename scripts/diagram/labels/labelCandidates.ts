@@ -1,23 +1,23 @@
 /** The positions that a label can take around its station's symbol. */
 import type { PagePoint, RoundedShape } from '@/models/diagram';
+import { computeBounds, containsBounds, padBounds, type Bounds } from '@/services/geo/bounds';
 
-import { computeBox, containsBox, padBox, type Box } from '../../tiles/geometry';
 import { createRectangle, getShapeCenter, measureGap, offsetPoint } from '../geometry/shapes';
 import type { StationNode } from '../layout/layOutNetwork';
 import { DRAWING_BOX } from '../style';
 import { listLabelBlocks, type BlockItem, type LabelBlock, type LabelContent } from './labelBlocks';
 
-export interface PlacedItem extends BlockItem {
+export interface PositionedItem extends BlockItem {
   start: PagePoint;
   end: PagePoint;
 }
 
-export interface PlacedLabel {
+export interface PositionedLabel {
   node: StationNode;
   content: LabelContent;
-  items: PlacedItem[];
+  items: PositionedItem[];
   shapes: RoundedShape[];
-  box: Box;
+  box: Bounds;
   cost: number;
 }
 
@@ -77,11 +77,11 @@ const GAP_ITERATION_COUNT = 3;
 /** Per font size of distance, for a name that its own badges push away from the symbol. */
 const TEXT_DISTANCE_COST = 3.5;
 
-function placeItems(
+function positionItems(
   block: LabelBlock,
   { anchorX, anchorY }: Placement,
   anchor: PagePoint,
-): PlacedItem[] {
+): PositionedItem[] {
   return block.rows.flatMap((row) => {
     const y = anchor.y + row.offsetY - anchorY * block.height;
     let nextX = anchor.x - anchorX * row.width;
@@ -93,22 +93,22 @@ function placeItems(
   });
 }
 
-export function getItemShape({ start, end, height }: PlacedItem): RoundedShape {
+export function getItemShape({ start, end, height }: PositionedItem): RoundedShape {
   return createRectangle(start, end, height);
 }
 
 /** Moves the block from `origin` along the placement's direction until it is `gap` from `symbol`. */
-function placeBlock(
+function positionBlock(
   block: LabelBlock,
   placement: Placement,
   origin: PagePoint,
   symbol: RoundedShape,
   gap: number,
-): PlacedItem[] {
+): PositionedItem[] {
   let distance = symbol.radius + gap;
-  let items: PlacedItem[] = [];
+  let items: PositionedItem[] = [];
   for (let iteration = 0; iteration < GAP_ITERATION_COUNT; iteration += 1) {
-    items = placeItems(block, placement, offsetPoint(origin, placement.direction, distance));
+    items = positionItems(block, placement, offsetPoint(origin, placement.direction, distance));
     distance += gap - Math.min(...items.map((item) => measureGap(getItemShape(item), symbol)));
   }
   return items;
@@ -122,7 +122,7 @@ export function* generateLabelCandidates(
   node: StationNode,
   content: LabelContent,
   side?: string,
-): Generator<PlacedLabel> {
+): Generator<PositionedLabel> {
   const { symbol } = node;
   const { fontSize } = content;
   const origins =
@@ -140,10 +140,10 @@ export function* generateLabelCandidates(
   for (const { block, placement, gap, cost } of combinations) {
     for (const origin of origins) {
       const shiftedOrigin = offsetPoint(origin, 0, (placement.shift ?? 0) * fontSize);
-      const items = placeBlock(block, placement, shiftedOrigin, symbol, gap.size * fontSize);
+      const items = positionBlock(block, placement, shiftedOrigin, symbol, gap.size * fontSize);
       const shapes = items.map(getItemShape);
-      const box = padBox(computeBox(shapes.flatMap((shape) => shape.points)), fontSize / 3);
-      if (!containsBox(DRAWING_BOX, box)) continue;
+      const box = padBounds(computeBounds(shapes.flatMap((shape) => shape.points)), fontSize / 3);
+      if (!containsBounds(DRAWING_BOX, box)) continue;
       const textShapes = shapes.filter((_, index) => typeof items[index].content === 'string');
       const textGap = Math.min(...textShapes.map((shape) => measureGap(shape, symbol))) / fontSize;
       yield {
@@ -160,11 +160,11 @@ export function* generateLabelCandidates(
 
 /** Returns the first `maxCount` of the `candidates` that `isAllowed` accepts. */
 export function takeCandidates(
-  candidates: Iterable<PlacedLabel>,
-  isAllowed: (candidate: PlacedLabel) => boolean,
+  candidates: Iterable<PositionedLabel>,
+  isAllowed: (candidate: PositionedLabel) => boolean,
   maxCount: number,
-): PlacedLabel[] {
-  const allowedCandidates: PlacedLabel[] = [];
+): PositionedLabel[] {
+  const allowedCandidates: PositionedLabel[] = [];
   for (const candidate of candidates) {
     if (isAllowed(candidate)) allowedCandidates.push(candidate);
     if (allowedCandidates.length === maxCount) break;

@@ -2,8 +2,7 @@ import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 
 import type { PagePoint } from '@/models/diagram';
-
-import { computeDistance, interpolatePoint } from '../../tiles/geometry';
+import { computeDistance, interpolatePoint } from '@/services/geo/points';
 
 /** Returns the drawn path between two points, or undefined if there is none. */
 export type PathFinder = (from: PagePoint, to: PagePoint) => PagePoint[] | undefined;

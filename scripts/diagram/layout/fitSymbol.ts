@@ -1,6 +1,6 @@
 import type { PagePoint, RoundedShape } from '@/models/diagram';
+import { computeBounds } from '@/services/geo/bounds';
 
-import { computeBox } from '../../tiles/geometry';
 import { offsetPoint } from '../geometry/shapes';
 
 const ORIGIN = { x: 0, y: 0 };
@@ -20,7 +20,7 @@ function fitCapsule(
   minRadius: number,
   angle: number,
 ): RoundedShape {
-  const { minX, minY, maxX, maxY } = computeBox(
+  const { minX, minY, maxX, maxY } = computeBounds(
     platforms.map((point) => rotatePoint(point, -angle)),
   );
   const endXs = maxX - minX < 2 * AXIS_TOLERANCE ? [(minX + maxX) / 2] : [minX, maxX];

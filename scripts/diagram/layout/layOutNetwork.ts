@@ -1,7 +1,7 @@
-/** The geometry of the bundled network on the page, before any label is placed. */
+/** The geometry of the bundled network on the page, without its labels. */
 import type { DiagramTrack, PagePoint, RoundedShape } from '@/models/diagram';
 import type { Line, Station } from '@/models/transit';
-import { findNearestPoint } from '@/services/diagram/pageGeometry';
+import { findNearestPoint } from '@/services/geo/points';
 import { getLine, listLines } from '@/services/transit/lines';
 import { listLinkedStations } from '@/services/transit/links';
 import { listStations } from '@/services/transit/stations';
@@ -11,7 +11,7 @@ import type { Background, DiagramContent, StationOverride } from '../readContent
 import type { DiagramSource } from '../readSource';
 import { INTERCHANGE_RADIUS, STOP_RADII } from '../style';
 import { fitSymbol } from './fitSymbol';
-import { placeArrows, type Arrow } from './placeArrows';
+import { layOutArrows, type Arrow } from './layOutArrows';
 import { traceTracks } from './traceTracks';
 
 export interface StationNode {
@@ -91,6 +91,6 @@ export function layOutNetwork(source: DiagramSource, content: DiagramContent): N
     connectors: content.connectedIdPairs.map(([firstId, secondId]) =>
       buildConnector(nodesById.get(firstId)!, nodesById.get(secondId)!),
     ),
-    arrows: placeArrows(tracks),
+    arrows: layOutArrows(tracks),
   };
 }

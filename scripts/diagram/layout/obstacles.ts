@@ -2,7 +2,7 @@
 import type { PagePoint } from '@/models/diagram';
 import { getLine } from '@/services/transit/lines';
 
-import { measureLine } from '../../tiles/geometry';
+import { measureLine } from '../../common/measureLine';
 import { getLegendShape } from '../draw/drawLegend';
 import { ShapeIndex } from '../geometry/ShapeIndex';
 import { listStrokeShapes, offsetPoint } from '../geometry/shapes';

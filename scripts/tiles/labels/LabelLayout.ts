@@ -1,18 +1,18 @@
 import RBush from 'rbush';
 
+import { computeBounds, createCenteredBounds, padBounds, type Bounds } from '@/services/geo/bounds';
 import { TILE_SIZE_POINTS } from '@/services/geo/mercator';
+import { computeDistance, type Point } from '@/services/geo/points';
 import type { TileAddress } from '@/services/tiles/tileArchive';
+import type { FontStyle, GlyphOutline } from '../../common/typesetText';
+import type { TileColorName } from '../tileColors';
 
-import {
-  computeBox,
-  computeDistance,
-  createCenteredBox,
-  padBox,
-  type Box,
-  type Point,
-} from '../geometry';
 import type { OverlayIndex } from './overlayIndex';
-import type { GlyphOutline, TextStyle } from './typesetText';
+
+export interface TextStyle extends FontStyle {
+  color: TileColorName;
+  haloColor: TileColorName;
+}
 
 export interface GlyphPosition extends Point {
   outline: GlyphOutline;
@@ -20,7 +20,7 @@ export interface GlyphPosition extends Point {
   angle: number;
 }
 
-export interface PlacedGlyph extends GlyphPosition, Box {
+export interface StyledGlyph extends GlyphPosition, Bounds {
   style: TextStyle;
 }
 
@@ -37,7 +37,7 @@ export interface LabelRequest {
   name: string;
   style: TextStyle;
   candidates: LabelCandidate[];
-  /** The clearance from the labels already placed. */
+  /** The clearance from earlier labels. */
   padding: number;
   /** The minimum distance from another label of the same name. */
   repeatDistance?: number;
@@ -56,8 +56,8 @@ const GLYPH_REACH = 0.7;
 /** Puts about two labels of a long street on a phone's screen. */
 const DEFAULT_REPEAT_DISTANCE = 240;
 
-function getGlyphBox(point: Point, { fontSize }: TextStyle): Box {
-  return createCenteredBox(point, fontSize * GLYPH_BOX_SIZE);
+function getGlyphBounds(point: Point, { fontSize }: TextStyle): Bounds {
+  return createCenteredBounds(point, fontSize * GLYPH_BOX_SIZE);
 }
 
 /**
@@ -65,27 +65,28 @@ function getGlyphBox(point: Point, { fontSize }: TextStyle): Box {
  * crosses a seam is continuous, and none reaches into a tile that is not rendered.
  */
 export class LabelLayout {
-  private readonly glyphIndex = new RBush<PlacedGlyph>();
+  private readonly glyphIndex = new RBush<StyledGlyph>();
   private readonly centersByName = new Map<string, Point[]>();
 
   constructor(
     private readonly overlayIndex: OverlayIndex,
-    private readonly crossesEdge: (box: Box) => boolean,
+    private readonly crossesEdge: (box: Bounds) => boolean,
   ) {}
 
-  /** Places the best candidate, then each next best that still fits. Returns all their glyphs. */
-  placeLabels(request: LabelRequest): PlacedGlyph[] {
+  /** Adds the best candidate, then each next best that still fits. Returns all their glyphs. */
+  addLabels(request: LabelRequest): StyledGlyph[] {
     const { name, style, candidates, maxCoveredFraction } = request;
     const repeatDistance = request.repeatDistance ?? DEFAULT_REPEAT_DISTANCE;
     const options = candidates.flatMap(({ center, cost, positionGlyphs }) => {
       const positions = this.isBlocked(center, request) ? null : positionGlyphs();
       if (!positions || positions.some((position) => this.isBlocked(position, request))) return [];
-      if (this.crossesEdge(padBox(computeBox(positions), style.fontSize * GLYPH_REACH))) return [];
+      if (this.crossesEdge(padBounds(computeBounds(positions), style.fontSize * GLYPH_REACH)))
+        return [];
       const coveredCount = positions.filter((position) => this.isCovered(position, style)).length;
       const coveredFraction = coveredCount / positions.length;
       if (coveredFraction > maxCoveredFraction) return [];
       const contestedCount = positions.filter((position) =>
-        this.overlayIndex.nameAreas.collides(getGlyphBox(position, style)),
+        this.overlayIndex.nameAreas.collides(getGlyphBounds(position, style)),
       ).length;
       const overlayCost = coveredCount * COVERED_LABEL_COST + contestedCount * CONTESTED_LABEL_COST;
       return [{ center, positions, cost: cost + overlayCost / positions.length }];
@@ -93,32 +94,32 @@ export class LabelLayout {
 
     const centers = this.centersByName.get(name) ?? [];
     this.centersByName.set(name, centers);
-    const placedGlyphs: PlacedGlyph[] = [];
+    const addedGlyphs: StyledGlyph[] = [];
     for (const { center, positions } of options.sort((first, second) => first.cost - second.cost)) {
       if (centers.some((other) => computeDistance(other, center) < repeatDistance)) continue;
       if (positions.some((position) => this.isBlocked(position, request))) continue;
       centers.push(center);
       for (const position of positions) {
-        const glyph = { ...position, ...getGlyphBox(position, style), style };
+        const glyph = { ...position, ...getGlyphBounds(position, style), style };
         this.glyphIndex.insert(glyph);
-        placedGlyphs.push(glyph);
+        addedGlyphs.push(glyph);
       }
     }
-    return placedGlyphs;
+    return addedGlyphs;
   }
 
   /** Tells whether the overlay would hide a glyph at `point`. */
   isCovered(point: Point, { fontSize }: TextStyle): boolean {
-    return this.overlayIndex.coveredAreas.collides(createCenteredBox(point, fontSize / 3));
+    return this.overlayIndex.coveredAreas.collides(createCenteredBounds(point, fontSize / 3));
   }
 
-  listTileGlyphs({ x, y }: TileAddress): PlacedGlyph[] {
+  listTileGlyphs({ x, y }: TileAddress): StyledGlyph[] {
     const center = { x: (x + 0.5) * TILE_SIZE_POINTS, y: (y + 0.5) * TILE_SIZE_POINTS };
     // The margin catches accents and halos, which extend past a glyph's box.
-    return this.glyphIndex.search(createCenteredBox(center, 1.1 * TILE_SIZE_POINTS));
+    return this.glyphIndex.search(createCenteredBounds(center, 1.1 * TILE_SIZE_POINTS));
   }
 
   private isBlocked(point: Point, { style, padding }: LabelRequest): boolean {
-    return this.glyphIndex.collides(padBox(getGlyphBox(point, style), padding));
+    return this.glyphIndex.collides(padBounds(getGlyphBounds(point, style), padding));
   }
 }

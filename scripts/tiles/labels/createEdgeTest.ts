@@ -1,8 +1,8 @@
+import type { Bounds } from '@/services/geo/bounds';
 import { getWorldSize } from '@/services/geo/mercator';
 import { formatTileKey, type TileAddress } from '@/services/tiles/tileArchive';
 
-import { listTilesInBox } from '../coverage';
-import type { Box } from '../geometry';
+import { listTilesInBounds } from '../coverage';
 import { DETAIL_ZOOM } from '../VectorSource';
 
 /**
@@ -12,13 +12,13 @@ import { DETAIL_ZOOM } from '../VectorSource';
 export function createEdgeTest(
   pyramid: readonly TileAddress[],
   zoom: number,
-): (box: Box) => boolean {
+): (box: Bounds) => boolean {
   const tileKeys = new Set(pyramid.map(formatTileKey));
   const scale = 1 / getWorldSize(zoom);
   return ({ minX, minY, maxX, maxY }) => {
     const box = { minX: minX * scale, minY: minY * scale, maxX: maxX * scale, maxY: maxY * scale };
     const listPresences = (z: number): boolean[] =>
-      listTilesInBox(box, z).map((tile) => tileKeys.has(formatTileKey(tile)));
+      listTilesInBounds(box, z).map((tile) => tileKeys.has(formatTileKey(tile)));
     if (listPresences(zoom).includes(false)) return true;
     for (let z = zoom + 1; z <= DETAIL_ZOOM; z += 1) {
       const presences = listPresences(z);

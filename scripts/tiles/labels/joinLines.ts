@@ -1,14 +1,15 @@
-import { computeDistance, type Point } from '../geometry';
+import { computeDistance, type Point } from '@/services/geo/points';
 
 interface JoinLimits {
   maxGap: number;
   maxTurnDegrees: number;
 }
 
-/** Returns the cosine of the angle between two segments. */
-function computeAlignment([a, b]: Point[], [c, d]: Point[]): number {
-  const dotProduct = (b.x - a.x) * (d.x - c.x) + (b.y - a.y) * (d.y - c.y);
-  return dotProduct / (computeDistance(a, b) * computeDistance(c, d));
+/** Returns the cosine of the turn at `corner`. */
+function computeAlignment(before: Point, corner: Point, after: Point): number {
+  const dotProduct =
+    (corner.x - before.x) * (after.x - corner.x) + (corner.y - before.y) * (after.y - corner.y);
+  return dotProduct / (computeDistance(before, corner) * computeDistance(corner, after));
 }
 
 /** Appends to `line` the straightest continuation in `remainingPieces`, until there is none. */
@@ -26,7 +27,7 @@ function extendLine(
       const endGap = computeDistance(end, piece[piece.length - 1]);
       if (Math.min(startGap, endGap) > maxGap) continue;
       const points = (startGap <= endGap ? piece : piece.toReversed()).slice(1);
-      const alignment = computeAlignment(line.slice(-2), [end, points[0]]);
+      const alignment = computeAlignment(line[line.length - 2], end, points[0]);
       if (alignment > (best?.alignment ?? minAlignment)) best = { piece, points, alignment };
     }
     if (!best) return;

@@ -1,8 +1,8 @@
 /** Which names appear at each zoom, and how. Earlier rules take their space first. */
 import type { ValuesByZoom } from '../layerStyles';
+import type { TextStyle } from './LabelLayout';
 import type { LineKind } from './namedLines';
 import type { PointKind } from './namedPoints';
-import type { TextStyle } from './typesetText';
 
 interface BaseRule extends Omit<TextStyle, 'fontSize'> {
   fontSizes: ValuesByZoom;

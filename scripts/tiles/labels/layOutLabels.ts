@@ -1,10 +1,13 @@
+import { computeBounds, padBounds, type Bounds } from '@/services/geo/bounds';
 import { getWorldSize } from '@/services/geo/mercator';
+import { scalePoint } from '@/services/geo/points';
 import type { TileAddress } from '@/services/tiles/tileArchive';
 
-import { computeBox, measureLine, padBox, scalePoint, type Box } from '../geometry';
+import { measureLine } from '../../common/measureLine';
+import { typesetText } from '../../common/typesetText';
 import { DETAIL_ZOOM } from '../VectorSource';
 import { createEdgeTest } from './createEdgeTest';
-import { LabelLayout } from './LabelLayout';
+import { LabelLayout, type TextStyle } from './LabelLayout';
 import { LABEL_RULES, type LineRule, type PointRule } from './labelRules';
 import { listLineCandidates } from './lineCandidates';
 import type { NamedLine } from './namedLines';
@@ -12,7 +15,6 @@ import type { NamedPoint } from './namedPoints';
 import { listNameVariants } from './nameVariants';
 import { indexOverlay, type Overlay } from './overlayIndex';
 import { listPointCandidates } from './pointCandidates';
-import { typesetText, type TextStyle } from './typesetText';
 
 export interface LabelInputs {
   points: readonly NamedPoint[];
@@ -33,8 +35,12 @@ const MIN_PADDING = 1;
 const MIN_LINE_LENGTH = 12;
 const MAX_COVERED_LINE_FRACTION = 0.25;
 
-/** Returns the box of each placed label. */
-function placePointLabels(points: readonly NamedPoint[], rule: PointRule, pass: LayoutPass): Box[] {
+/** Returns the bounds of each added label. */
+function addPointLabels(
+  points: readonly NamedPoint[],
+  rule: PointRule,
+  pass: LayoutPass,
+): Bounds[] {
   const { layout, zoom, style, padding } = pass;
   const minImportance = rule.minImportances?.[zoom] ?? 0;
   return points
@@ -42,18 +48,18 @@ function placePointLabels(points: readonly NamedPoint[], rule: PointRule, pass: 
     .sort((first, second) => second.importance - first.importance)
     .flatMap(({ name, point }) => {
       const anchor = scalePoint(point, getWorldSize(zoom));
-      const glyphs = layout.placeLabels({
+      const glyphs = layout.addLabels({
         name,
         style,
         padding,
         candidates: listPointCandidates(name, style, anchor, rule.maxShift),
         maxCoveredFraction: rule.maxCoveredFraction,
       });
-      return glyphs.length > 0 ? [padBox(computeBox(glyphs), style.fontSize / 2)] : [];
+      return glyphs.length > 0 ? [padBounds(computeBounds(glyphs), style.fontSize / 2)] : [];
     });
 }
 
-function placeLineLabels(lines: readonly NamedLine[], rule: LineRule, pass: LayoutPass): void {
+function addLineLabels(lines: readonly NamedLine[], rule: LineRule, pass: LayoutPass): void {
   const { layout, zoom, style, padding } = pass;
   const measuredLines = lines
     .filter(({ kind }) => kind === rule.lineKind)
@@ -68,7 +74,7 @@ function placeLineLabels(lines: readonly NamedLine[], rule: LineRule, pass: Layo
       typesetText(variant, style),
     );
     const candidates = listLineCandidates(runs, line, (point) => layout.isCovered(point, style));
-    layout.placeLabels({
+    layout.addLabels({
       name,
       style,
       padding,
@@ -79,21 +85,21 @@ function placeLineLabels(lines: readonly NamedLine[], rule: LineRule, pass: Layo
   }
 }
 
-/** Places the labels of one zoom. `placeBoxes` bound the horizontal ones, in points. */
+/** Lays out the labels of one zoom. `pointLabelBounds` are those of the horizontal ones, in points. */
 export function layOutLabels(
   { points, lines, overlay }: LabelInputs,
   zoom: number,
   pyramid: readonly TileAddress[],
-): { layout: LabelLayout; placeBoxes: Box[] } {
+): { layout: LabelLayout; pointLabelBounds: Bounds[] } {
   const layout = new LabelLayout(indexOverlay(overlay, zoom), createEdgeTest(pyramid, zoom));
-  const placeBoxes: Box[] = [];
+  const pointLabelBounds: Bounds[] = [];
   for (const rule of LABEL_RULES) {
     const fontSize = rule.fontSizes[zoom];
     if (fontSize === undefined) continue;
     const padding = rule.paddings?.[zoom] ?? MIN_PADDING;
     const pass = { layout, zoom, padding, style: { ...rule, fontSize } };
-    if ('lineKind' in rule) placeLineLabels(lines, rule, pass);
-    else placeBoxes.push(...placePointLabels(points, rule, pass));
+    if ('lineKind' in rule) addLineLabels(lines, rule, pass);
+    else pointLabelBounds.push(...addPointLabels(points, rule, pass));
   }
-  return { layout, placeBoxes };
+  return { layout, pointLabelBounds };
 }

@@ -1,7 +1,8 @@
 /** The positions at which a name can follow a street or a river. */
-import { computeDistance, type MeasuredLine, type Point } from '../geometry';
+import { computeDistance, type Point } from '@/services/geo/points';
+import type { MeasuredLine } from '../../common/measureLine';
+import type { TextRun } from '../../common/typesetText';
 import type { GlyphPosition, LabelCandidate } from './LabelLayout';
-import type { TextRun } from './typesetText';
 
 const CANDIDATE_STEP = 5;
 /** How far a name may extend past each end of its street. */

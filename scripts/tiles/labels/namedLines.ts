@@ -1,21 +1,13 @@
 /** Rebuilds whole streets and rivers from the pieces in the source's tiles. */
+import { containsPoint } from '@/services/geo/bounds';
+import { METERS_PER_WORLD_UNIT } from '@/services/geo/mercator';
+import { computeDistance, interpolatePoint, type Point } from '@/services/geo/points';
 import type { TileAddress } from '@/services/tiles/tileArchive';
+import { getTileBounds } from '@/services/tiles/visibleTiles';
 import { groupItems } from '@/utils/groupItems';
 
-import { getTileBox, MAX_REGION_ZOOM } from '../coverage';
-import {
-  computeBox,
-  computeDistance,
-  containsBox,
-  interpolatePoint,
-  type Point,
-} from '../geometry';
-import {
-  DETAIL_ZOOM,
-  METERS_PER_WORLD_UNIT,
-  type Feature,
-  type VectorSource,
-} from '../VectorSource';
+import { MAX_REGION_ZOOM } from '../coverage';
+import { DETAIL_ZOOM, type Feature, type VectorSource } from '../VectorSource';
 import { joinLines } from './joinLines';
 
 export type LineKind = 'river' | 'motorway' | 'primary' | 'secondary' | 'tertiary' | 'minor';
@@ -70,9 +62,9 @@ function filterSegments(part: Point[], isKept: (from: Point, to: Point) => boole
 
 /** Neighboring tiles repeat a segment; it belongs to the tile that holds its midpoint. */
 function listPieces(features: Feature[], address: TileAddress, tunnels: Set<string>): NamedLine[] {
-  const tileBox = getTileBox(address);
+  const tileBox = getTileBounds(address);
   const isKept = (from: Point, to: Point): boolean =>
-    containsBox(tileBox, computeBox([interpolatePoint(from, to, 0.5)])) &&
+    containsPoint(tileBox, interpolatePoint(from, to, 0.5)) &&
     !tunnels.has(formatSegmentKey(from, to));
   return features.flatMap(({ name, className, parts }) => {
     const kind = KINDS_BY_CLASS[className];

@@ -1,18 +1,14 @@
 /** Selects and ranks the towns, districts, airports and parks that the map can name. */
 import type { Coordinate } from '@/models/geo';
-import { projectCoordinate } from '@/services/geo/mercator';
+import { computeBounds, getBoundsCenter } from '@/services/geo/bounds';
+import { METERS_PER_WORLD_UNIT, projectCoordinate } from '@/services/geo/mercator';
+import { computeDistance, type Point } from '@/services/geo/points';
 import { normalizeText } from '@/services/search/normalizeText';
 
+import { computeArea, isInsidePolygon } from '../../common/polygons';
 import type { Corrections } from '../corrections';
 import { MAX_REGION_ZOOM } from '../coverage';
-import { computeArea, computeBox, computeDistance, containsPoint, type Point } from '../geometry';
-import {
-  DETAIL_ZOOM,
-  METERS_PER_WORLD_UNIT,
-  readZoomFeatures,
-  type Feature,
-  type VectorSource,
-} from '../VectorSource';
+import { DETAIL_ZOOM, readZoomFeatures, type Feature, type VectorSource } from '../VectorSource';
 
 export type PointKind =
   'capital' | 'airport' | 'city' | 'town' | 'arrondissement' | 'district' | 'park' | 'hamlet';
@@ -88,11 +84,10 @@ function findParkGround(park: Feature, grounds: readonly Feature[]): Feature | u
   const point = park.parts[0][0];
   const [ground] = grounds
     .filter(({ className, subclassName }) => [className, subclassName].includes(park.subclassName))
-    .filter(({ parts }) => containsPoint(parts, point))
+    .filter(({ parts }) => isInsidePolygon(parts, point))
     .sort((first, second) => computeArea(first.parts) - computeArea(second.parts));
   if (!ground) return undefined;
-  const { minX, minY, maxX, maxY } = computeBox(ground.parts.flat());
-  const offset = computeDistance(point, { x: (minX + maxX) / 2, y: (minY + maxY) / 2 });
+  const offset = computeDistance(point, getBoundsCenter(computeBounds(ground.parts.flat())));
   return offset < MAX_PARK_POINT_OFFSET * Math.sqrt(computeArea(ground.parts)) ? ground : undefined;
 }
 
@@ -108,7 +103,7 @@ export function collectParks(
     for (const poi of source.readFeatures(address, 'poi')) {
       if (poi.name === '' || !PARK_SUBCLASSES.includes(poi.subclassName)) continue;
       const ground = findParkGround(poi, grounds);
-      if (!ground || labeledPoints.some((point) => containsPoint(ground.parts, point))) continue;
+      if (!ground || labeledPoints.some((point) => isInsidePolygon(ground.parts, point))) continue;
       const importance = computeArea(ground.parts) * METERS_PER_WORLD_UNIT ** 2;
       parks.push({
         kind: 'park',

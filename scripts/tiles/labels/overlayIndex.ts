@@ -1,9 +1,11 @@
 import RBush from 'rbush';
 
 import type { Coordinate } from '@/models/geo';
+import { createCenteredBounds, type Bounds } from '@/services/geo/bounds';
 import { getWorldSize, projectCoordinate } from '@/services/geo/mercator';
+import { scalePoint, type Point } from '@/services/geo/points';
 
-import { createCenteredBox, measureLine, scalePoint, type Box, type Point } from '../geometry';
+import { measureLine } from '../../common/measureLine';
 
 /** What the app draws over the tiles. */
 export interface Overlay {
@@ -12,9 +14,9 @@ export interface Overlay {
 }
 
 export interface OverlayIndex {
-  coveredAreas: RBush<Box>;
+  coveredAreas: RBush<Bounds>;
   /** Left and right of each marker, where the app prefers to draw its name. */
-  nameAreas: RBush<Box>;
+  nameAreas: RBush<Bounds>;
 }
 
 const MARKER_SIZE = 15;
@@ -25,18 +27,18 @@ const TRACK_WIDTH = 4;
 export function indexOverlay({ markers, tracks }: Overlay, zoom: number): OverlayIndex {
   const toPoint = (coordinate: Coordinate): Point =>
     scalePoint(projectCoordinate(coordinate), getWorldSize(zoom));
-  const boxes = markers.map((marker) => createCenteredBox(toPoint(marker), MARKER_SIZE));
+  const boxes = markers.map((marker) => createCenteredBounds(toPoint(marker), MARKER_SIZE));
   for (const track of tracks) {
     const line = measureLine(track.map(toPoint));
     for (let distance = TRACK_WIDTH; distance < line.length; distance += TRACK_WIDTH) {
-      boxes.push(createCenteredBox(line.getPointAt(distance), TRACK_WIDTH));
+      boxes.push(createCenteredBounds(line.getPointAt(distance), TRACK_WIDTH));
     }
   }
   const nameBoxes = markers.map((marker) =>
-    createCenteredBox(toPoint(marker), NAME_AREA_WIDTH, MARKER_SIZE),
+    createCenteredBounds(toPoint(marker), NAME_AREA_WIDTH, MARKER_SIZE),
   );
   return {
-    coveredAreas: new RBush<Box>().load(boxes),
-    nameAreas: new RBush<Box>().load(nameBoxes),
+    coveredAreas: new RBush<Bounds>().load(boxes),
+    nameAreas: new RBush<Bounds>().load(nameBoxes),
   };
 }

@@ -1,9 +1,9 @@
 /** The positions at which a horizontal name can stand around a town, a district or a park. */
+import type { Point } from '@/services/geo/points';
 import { findMinimum } from '@/utils/findMinimum';
+import { typesetText } from '../../common/typesetText';
 
-import type { Point } from '../geometry';
-import type { LabelCandidate } from './LabelLayout';
-import { typesetText, type TextStyle } from './typesetText';
+import type { LabelCandidate, TextStyle } from './LabelLayout';
 
 const MAX_SINGLE_LINE_LENGTH = 15;
 /** In em. */

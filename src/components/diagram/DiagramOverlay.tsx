@@ -1,17 +1,17 @@
-import { useContext, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { MarkerSymbolView } from '@/components/map/MarkerSymbolView';
-import { ViewportContext } from '@/components/viewport/ViewportContext';
+import { useViewport } from '@/components/viewport/ViewportContext';
 import { ViewportMarker } from '@/components/viewport/ViewportMarker';
 import { ViewportPolylines } from '@/components/viewport/ViewportPolylines';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useOverlayFontScale } from '@/hooks/useOverlayFontScale';
 import type { DiagramHighlight } from '@/services/diagram/diagramHighlight';
 import { drawHighlight, drawSelection } from '@/services/diagram/diagramPolylines';
+import { layOutDiagramMarkers } from '@/services/diagram/layOutDiagramMarkers';
 import { getPagePoint, projectPagePoint } from '@/services/diagram/pageGeometry';
-import { placeDiagramMarkers } from '@/services/diagram/placeDiagramMarkers';
 import { containsPoint } from '@/services/map/camera';
 import { getVisibleBounds } from '@/services/tiles/visibleTiles';
 import { getStation } from '@/services/transit/stations';
@@ -34,8 +34,7 @@ export function DiagramOverlay({
 }: DiagramOverlayProps): ReactElement {
   const { scheme } = useTheme();
   const fontScale = useOverlayFontScale();
-  const viewport = useContext(ViewportContext);
-  if (viewport === null) throw new Error('DiagramOverlay requires an enclosing TileViewport');
+  const viewport = useViewport();
   const { zoom } = viewport.camera;
   const viewWidth = viewport.size.width;
   const polylines = useMemo(
@@ -46,7 +45,7 @@ export function DiagramOverlay({
     [highlight, selectedStationId, zoom, scheme],
   );
   const { names, badges } = useMemo(
-    () => placeDiagramMarkers(highlight, selectedStationId, { zoom, fontScale, viewWidth }),
+    () => layOutDiagramMarkers(highlight, selectedStationId, { zoom, fontScale, viewWidth }),
     [highlight, selectedStationId, zoom, fontScale, viewWidth],
   );
   const destination = highlight?.stops.find(({ role }) => role === 'destination');

@@ -17,8 +17,8 @@ import {
   getDiagramAnchor,
 } from '@/services/diagram/diagramHighlight';
 import { findTappedStation, listOverlayHotspots } from '@/services/diagram/findTappedStation';
+import { layOutDiagramMarkers } from '@/services/diagram/layOutDiagramMarkers';
 import { unprojectToPage } from '@/services/diagram/pageGeometry';
-import { placeDiagramMarkers } from '@/services/diagram/placeDiagramMarkers';
 import type { WorldPoint } from '@/services/geo/mercator';
 import type { MapArea } from '@/services/map/camera';
 
@@ -70,7 +70,7 @@ export function MetroDiagram({
   useImperativeHandle(ref, () => ({ zoomBy }));
 
   function handlePress(point: WorldPoint, zoom: number): void {
-    const { names } = placeDiagramMarkers(highlight, selectedStationId, {
+    const { names } = layOutDiagramMarkers(highlight, selectedStationId, {
       zoom,
       fontScale,
       viewWidth: area.size.width,

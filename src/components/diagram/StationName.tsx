@@ -5,8 +5,8 @@ import { ViewportMarker } from '@/components/viewport/ViewportMarker';
 import { DIAGRAM_LETTER_SPACING, diagramColors } from '@/constants/diagramStyle';
 import { fontFamilies } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import type { NameMarker } from '@/services/diagram/layOutDiagramMarkers';
 import { projectPagePoint } from '@/services/diagram/pageGeometry';
-import type { NameMarker } from '@/services/diagram/placeDiagramMarkers';
 
 // Lengths as multiples of the font size.
 const PADDING = 0.3;

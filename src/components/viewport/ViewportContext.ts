@@ -23,6 +23,12 @@ export function useWorldLayout(): WorldLayout {
   return layout;
 }
 
+export function useViewport(): Viewport {
+  const viewport = useContext(ViewportContext);
+  if (viewport === null) throw new Error('useViewport requires an enclosing TileViewport');
+  return viewport;
+}
+
 const PIXEL_RATIO = PixelRatio.get();
 
 /** Converts a world distance to points, on a whole device pixel so that tiles meet with no seam. */

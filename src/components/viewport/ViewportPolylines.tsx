@@ -1,4 +1,4 @@
-import { memo, useContext, useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { TILE_SIZE_POINTS } from '@/services/geo/mercator';
 import {
@@ -10,7 +10,7 @@ import {
 } from '@/services/tiles/polylineCells';
 import { formatTileKey, type TileAddress } from '@/services/tiles/tileArchive';
 import { TileFrame } from './TileFrame';
-import { ViewportContext } from './ViewportContext';
+import { useViewport } from './ViewportContext';
 
 const CELL_SIZE_UNITS = TILE_SIZE_POINTS * PATH_UNITS_PER_POINT;
 
@@ -57,8 +57,7 @@ const Cell = memo(function Cell({
  */
 export function ViewportPolylines({ polylines }: ViewportPolylinesProps): ReactElement[] {
   // Deferred, so that tiles are mounted first and React can yield between cells.
-  const viewport = useDeferredValue(useContext(ViewportContext));
-  if (viewport === null) throw new Error('ViewportPolylines requires an enclosing TileViewport');
+  const viewport = useDeferredValue(useViewport());
   return listVisibleCells(viewport).map((cell) => (
     <Cell key={formatTileKey(cell)} polylines={polylines} {...cell} />
   ));

@@ -4,6 +4,7 @@ import { useServices } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTileStore } from '@/hooks/useStores';
 import { useTileArchive } from '@/hooks/useTileArchive';
+import { listCorners, padBounds } from '@/services/geo/bounds';
 import { unprojectPoint, type WorldBounds } from '@/services/geo/mercator';
 import { DOWNLOADED_TILE_SIZE_PIXELS } from '@/services/tiles/createHttpTileDownloader';
 import { TILE_SIZE_PIXELS } from '@/services/tiles/tileArchive';
@@ -22,13 +23,8 @@ function toFilePath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
-function listCorners({ minX, minY, maxX, maxY }: WorldBounds, margin: number): LatLng[] {
-  return [
-    { x: minX - margin, y: minY - margin },
-    { x: maxX + margin, y: minY - margin },
-    { x: maxX + margin, y: maxY + margin },
-    { x: minX - margin, y: maxY + margin },
-  ].map((point) => toLatLng(unprojectPoint(point)));
+function toPolygon(bounds: WorldBounds): LatLng[] {
+  return listCorners(bounds).map((point) => toLatLng(unprojectPoint(point)));
 }
 
 /**
@@ -71,8 +67,8 @@ export const NativeTileLayers = memo(function NativeTileLayers({
         zIndex={-2}
       />
       <Polygon
-        coordinates={listCorners(manifest.bounds, LAND_MARGIN)}
-        holes={[listCorners(manifest.bounds, 0)]}
+        coordinates={toPolygon(padBounds(manifest.bounds, LAND_MARGIN))}
+        holes={[toPolygon(manifest.bounds)]}
         fillColor={mapColors.land}
         strokeColor={mapColors.land}
         zIndex={-1}

@@ -2,7 +2,8 @@ import KDBush from 'kdbush';
 
 import type { PagePoint } from '@/models/diagram';
 import type { Frame } from '@/models/map';
-import type { WorldBounds } from '@/services/geo/mercator';
+import type { Bounds } from '@/services/geo/bounds';
+import { computeDistance, interpolatePoint } from '@/services/geo/points';
 import { computeBounds, intersectsBounds } from '@/services/map/camera';
 
 import type { DiagramPath } from './diagramHighlight';
@@ -15,7 +16,7 @@ const BUTTON_COLUMN_WIDTH = 56;
 
 interface PathArea {
   sampleIndex: KDBush;
-  bounds: WorldBounds | null;
+  bounds: Bounds | null;
 }
 
 const areasByPaths = new WeakMap<readonly DiagramPath[], PathArea>();
@@ -24,10 +25,10 @@ function measurePaths(paths: readonly DiagramPath[]): PathArea {
   const samples: PagePoint[] = [];
   for (const { points } of paths) {
     points.slice(1).forEach((end, index) => {
-      const { x, y } = points[index];
-      const step = PATH_SAMPLE_SPACING / Math.hypot(end.x - x, end.y - y);
+      const start = points[index];
+      const step = PATH_SAMPLE_SPACING / computeDistance(start, end);
       for (let ratio = 0; ratio < 1; ratio += step) {
-        samples.push({ x: x + (end.x - x) * ratio, y: y + (end.y - y) * ratio });
+        samples.push(interpolatePoint(start, end, ratio));
       }
     });
   }
@@ -41,7 +42,7 @@ function measurePaths(paths: readonly DiagramPath[]): PathArea {
 
 /** Tracks the area that an overlay takes at one zoom. A frame is in points from its page point. */
 export class OverlaySpace {
-  private readonly reservedBounds: WorldBounds[] = [];
+  private readonly reservedBounds: Bounds[] = [];
   private readonly pathArea: PathArea;
 
   constructor(
@@ -53,7 +54,7 @@ export class OverlaySpace {
     areasByPaths.set(paths, this.pathArea);
   }
 
-  reserve(point: PagePoint, frame: Frame): void {
+  reserveFrame(point: PagePoint, frame: Frame): void {
     this.reservedBounds.push(this.toBounds(point, frame));
   }
 
@@ -76,7 +77,7 @@ export class OverlaySpace {
     return viewLeft >= 0 && viewLeft + width <= this.viewWidth - BUTTON_COLUMN_WIDTH;
   }
 
-  private toBounds({ x, y }: PagePoint, { left, top, width, height }: Frame): WorldBounds {
+  private toBounds({ x, y }: PagePoint, { left, top, width, height }: Frame): Bounds {
     const { pageScale } = this;
     return {
       minX: x + left / pageScale,

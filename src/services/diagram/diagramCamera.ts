@@ -18,8 +18,8 @@ const CENTRAL_PARIS = { x: 376, y: 367 };
 /** Every station is named, in 10.7 pt type. */
 const READING_ZOOM = DIAGRAM_DETAIL_LEVEL;
 
-/** Added to the padding at each side, in points, so that no stop lies under the zoom buttons. */
-const BUTTON_CLEARANCE = 20;
+/** In points. The sides clear the zoom buttons, and are equal because `OverlaySpace` assumes so. */
+const HIGHLIGHT_PADDING = { top: 48, right: 68, bottom: 48, left: 68 };
 
 export function frameCentralParis(insets: MapInsets): ViewportCamera {
   return framePoint(projectPagePoint(CENTRAL_PARIS), READING_ZOOM, insets);
@@ -41,10 +41,6 @@ export function frameStation(
 export function frameHighlight({ paths, stops }: DiagramHighlight, area: MapArea): ViewportCamera {
   const shapes = [...paths, ...stops.map(({ stationId }) => getDiagramStation(stationId).symbol)];
   const bounds = computeBounds(shapes.flatMap(({ points }) => points.map(projectPagePoint)));
-  const size = { ...area.size, width: area.size.width - 2 * BUTTON_CLEARANCE };
-  return frameBounds(
-    bounds,
-    { ...area, size },
-    { minZoom: MIN_DIAGRAM_ZOOM, maxZoom: READING_ZOOM },
-  );
+  const zoomRange = { minZoom: MIN_DIAGRAM_ZOOM, maxZoom: READING_ZOOM };
+  return frameBounds(bounds, area, zoomRange, HIGHLIGHT_PADDING);
 }

@@ -1,12 +1,14 @@
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { DiagramStation, PagePoint, RoundedShape } from '@/models/diagram';
 import type { Station } from '@/models/transit';
+import { listCorners } from '@/services/geo/bounds';
 import { getStation } from '@/services/transit/stations';
 
 import { findPrintedLabel, getDiagramStation, listDiagramStations } from './diagramData';
 import type { DiagramStop } from './diagramHighlight';
-import { getPageScale, listCorners, measureShapeDistance } from './pageGeometry';
-import type { NameMarker } from './placeDiagramMarkers';
+import type { NameMarker } from './layOutDiagramMarkers';
+import { getPageScale } from './pageGeometry';
+import { measureShapeDistance } from './shapeGeometry';
 
 interface Hotspot {
   stationId: string;
@@ -48,9 +50,9 @@ export function listOverlayHotspots(
 ): Hotspot[] {
   const scale = getPageScale(zoom);
   const nameHotspots = names.map(({ stationId, point, frame }) => {
-    const [left, right] = [frame.left, frame.left + frame.width].map((x) => point.x + x / scale);
-    const [top, bottom] = [frame.top, frame.top + frame.height].map((y) => point.y + y / scale);
-    return { stationId, shape: { points: listCorners(left, top, right, bottom), radius: 0 } };
+    const [minX, maxX] = [frame.left, frame.left + frame.width].map((x) => point.x + x / scale);
+    const [minY, maxY] = [frame.top, frame.top + frame.height].map((y) => point.y + y / scale);
+    return { stationId, shape: { points: listCorners({ minX, minY, maxX, maxY }), radius: 0 } };
   });
   return [
     ...stops.map(({ stationId }) => ({ stationId, shape: getDiagramStation(stationId).symbol })),

@@ -2,10 +2,12 @@
 import type { MapInsets, Size } from '@/models/map';
 import type { ViewportCamera } from '@/services/tiles/viewportCamera';
 
+import { getBoundsCenter } from './bounds';
 import { getWorldSize, TILE_SIZE_POINTS, type WorldBounds, type WorldPoint } from './mercator';
 
-/** Room for a pin or a label around fitted bounds, in points. */
-const FIT_PADDING = 48;
+/** Room around fitted bounds, in points: for a pin above, the zoom buttons at right, else a label. */
+const FIT_PADDING = { top: 64, right: 80, bottom: 44, left: 44 };
+const MIN_FIT_LENGTH = 48;
 
 /** Returns the camera that shows a point in the middle of the uncovered area. */
 export function framePoint({ x, y }: WorldPoint, zoom: number, insets: MapInsets): ViewportCamera {
@@ -14,18 +16,20 @@ export function framePoint({ x, y }: WorldPoint, zoom: number, insets: MapInsets
 
 /** Returns the closest camera within the zoom range that shows `bounds` uncovered. */
 export function frameBounds(
-  { minX, minY, maxX, maxY }: WorldBounds,
+  bounds: WorldBounds,
   { size, insets }: { size: Size; insets: MapInsets },
   { minZoom, maxZoom }: { minZoom: number; maxZoom: number },
+  { top, right, bottom, left } = FIT_PADDING,
 ): ViewportCamera {
-  const getUsableLength = (length: number): number =>
-    Math.max(length - 2 * FIT_PADDING, FIT_PADDING);
+  const { minX, minY, maxX, maxY } = bounds;
+  const paddedInsets = { top: insets.top + top, bottom: insets.bottom + bottom };
   const worldSize = Math.min(
-    getUsableLength(size.width) / (maxX - minX),
-    getUsableLength(size.height - insets.top - insets.bottom) / (maxY - minY),
+    Math.max(size.width - left - right, MIN_FIT_LENGTH) / (maxX - minX),
+    Math.max(size.height - paddedInsets.top - paddedInsets.bottom, MIN_FIT_LENGTH) / (maxY - minY),
   );
   const zoom = Math.max(minZoom, Math.min(maxZoom, Math.log2(worldSize / TILE_SIZE_POINTS)));
-  return framePoint({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }, zoom, insets);
+  const { x, y } = getBoundsCenter(bounds);
+  return framePoint({ x: x + (right - left) / 2 / getWorldSize(zoom), y }, zoom, paddedInsets);
 }
 
 /** Returns the camera at `zoom` that keeps the middle of the uncovered area still. */

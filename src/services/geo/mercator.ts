@@ -1,21 +1,18 @@
 import type { Coordinate } from '@/models/geo';
+import type { Bounds } from './bounds';
+import type { Point } from './points';
 
 /** A position as a fraction of the zoom 0 tile: x grows from 0 to 1 eastward, y southward. */
-export interface WorldPoint {
-  x: number;
-  y: number;
-}
+export type WorldPoint = Point;
 
 /** A rectangle in WorldPoint units. */
-export interface WorldBounds {
-  minX: number;
-  minY: number;
-  maxX: number;
-  maxY: number;
-}
+export type WorldBounds = Bounds;
 
 /** The width of a tile on screen at its own zoom, in points. */
 export const TILE_SIZE_POINTS = 256;
+
+/** The length of one WorldPoint unit at the latitude of Paris. */
+export const METERS_PER_WORLD_UNIT = 26_370_000;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

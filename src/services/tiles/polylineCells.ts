@@ -1,6 +1,7 @@
 /** Cuts polylines into square cells of SVG paths, so that no drawing surface is ever large. */
 import type { Coordinate } from '@/models/geo';
 import type { MapPolyline } from '@/models/map';
+import { padBounds } from '@/services/geo/bounds';
 import {
   getWorldSize,
   projectCoordinate,
@@ -73,13 +74,7 @@ function getPolylineIndex(points: readonly WorldPoint[]): PolylineIndex {
 }
 
 function formatPathData(polyline: ViewportPolyline, cell: WorldBounds, worldSize: number): string {
-  const margin = polyline.width / worldSize;
-  const paddedCell = {
-    minX: cell.minX - margin,
-    minY: cell.minY - margin,
-    maxX: cell.maxX + margin,
-    maxY: cell.maxY + margin,
-  };
+  const paddedCell = padBounds(cell, polyline.width / worldSize);
   const { bounds, chunks } = getPolylineIndex(polyline.points);
   if (!intersectsBounds(bounds, paddedCell)) return '';
 

@@ -1,6 +1,7 @@
 /** Camera geometry over a tile pyramid. Each function is a worklet: gestures call them per frame. */
 import type { Size } from '@/models/map';
 import { getWorldSize, type WorldBounds, type WorldPoint } from '@/services/geo/mercator';
+import type { Point } from '@/services/geo/points';
 
 /** `x` and `y` are the world point at the center of the view. */
 export interface ViewportCamera extends WorldPoint {
@@ -20,10 +21,7 @@ export interface CameraLimits {
 }
 
 /** In points, from the top left corner of the view. */
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
+export type ScreenPoint = Point;
 
 /** A zoom this close to a limit is rounding or finger jitter, not an attempt to pass it. */
 export const ZOOM_TOLERANCE = 0.05;

@@ -1,7 +1,7 @@
 import { getWorldSize, TILE_SIZE_POINTS } from '@/services/geo/mercator';
+import { scalePoint, type Point } from '@/services/geo/points';
+import { getTileBounds } from '@/services/tiles/visibleTiles';
 
-import { getTileBox } from '../../../scripts/tiles/coverage';
-import { scalePoint, type Point } from '../../../scripts/tiles/geometry';
 import type { Feature, VectorSource } from '../../../scripts/tiles/VectorSource';
 
 export const ZOOM = 14;
@@ -40,7 +40,7 @@ export function createSquare(className: string, [x, y]: Position, side: number):
 /** Two adjacent tiles that each repeat every feature, as real tiles do near their edges. */
 export function createSource(featuresByLayer: Record<string, Feature[]>): VectorSource {
   return {
-    bounds: getTileBox(WEST_TILE),
+    bounds: getTileBounds(WEST_TILE),
     listTiles: (zoom) => (zoom === ZOOM ? [WEST_TILE, EAST_TILE] : []),
     readFeatures: (_, layerName) => featuresByLayer[layerName] ?? [],
   };

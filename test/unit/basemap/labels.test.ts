@@ -1,7 +1,8 @@
+import { createCenteredBounds } from '@/services/geo/bounds';
 import { unprojectPoint } from '@/services/geo/mercator';
+import { computeDistance } from '@/services/geo/points';
 
 import { getParentTile } from '../../../scripts/tiles/coverage';
-import { computeDistance, createCenteredBox } from '../../../scripts/tiles/geometry';
 import { createEdgeTest } from '../../../scripts/tiles/labels/createEdgeTest';
 import { layOutLabels } from '../../../scripts/tiles/labels/layOutLabels';
 import type { NamedLine } from '../../../scripts/tiles/labels/namedLines';
@@ -91,6 +92,6 @@ test.each([
   ['half under the only child', 128, true],
 ])('a label of a parent tile that lies %s (x = %d) crosses an edge: %p', (_, x, expectedResult) => {
   const parent = getParentTile(WEST_TILE);
-  const box = createCenteredBox({ x: ORIGIN.x / 2 + x, y: ORIGIN.y / 2 + 64 }, 40, 10);
+  const box = createCenteredBounds({ x: ORIGIN.x / 2 + x, y: ORIGIN.y / 2 + 64 }, 40, 10);
   expect(createEdgeTest([parent, WEST_TILE], parent.z)(box)).toBe(expectedResult);
 });

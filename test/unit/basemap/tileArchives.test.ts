@@ -1,40 +1,19 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import sharp from 'sharp';
 
 import { MAX_OFFLINE_ZOOM, MIN_ZOOM } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
+import { computeBounds, containsBounds } from '@/services/geo/bounds';
 import { projectCoordinate } from '@/services/geo/mercator';
 import { listPois } from '@/services/pois/pois';
-import {
-  decodeTileIndex,
-  formatTileKey,
-  getIndexByteCount,
-  type TileManifest,
-} from '@/services/tiles/tileArchive';
+import { formatTileKey, getIndexByteCount } from '@/services/tiles/tileArchive';
 import { listStations } from '@/services/transit/stations';
 
-import { ASSETS_DIRECTORY } from '../../../scripts/common/paths';
 import { writeTileArchive, type RenderedTile } from '../../../scripts/common/writeTileArchive';
-import { computeBox, containsBox } from '../../../scripts/tiles/geometry';
-
-function readArchive(basePath: string) {
-  const manifest: TileManifest = JSON.parse(readFileSync(`${basePath}.json`, 'utf8'));
-  const bytes = readFileSync(`${basePath}.tiles`);
-  const entries = decodeTileIndex(bytes.subarray(0, getIndexByteCount(manifest.tileCount)));
-  const imagesByKey = new Map(
-    entries.map((entry) => [
-      formatTileKey(entry),
-      bytes.subarray(entry.offset, entry.offset + entry.length),
-    ]),
-  );
-  return { manifest, byteCount: bytes.length, imagesByKey };
-}
+import { readTileArchive } from '../../support/readTileArchive';
+import { setUpTemporaryDirectory } from '../../support/temporaryDirectory';
 
 describe('writeTileArchive', () => {
-  const directory = mkdtempSync(path.join(tmpdir(), 'tile-archive-'));
-  afterAll(() => rmSync(directory, { recursive: true }));
+  const resolveTemporaryPath = setUpTemporaryDirectory();
 
   const createTile = (z: number, x: number, text: string) => ({
     z,
@@ -43,13 +22,14 @@ describe('writeTileArchive', () => {
     image: Buffer.from(text),
   });
 
-  function writeAndRead(...tiles: RenderedTile[]) {
+  function writeAndReadArchive(...tiles: RenderedTile[]) {
+    const directory = resolveTemporaryPath();
     writeTileArchive(directory, 'test', { tiles, bounds: { minX: 0, minY: 0, maxX: 1, maxY: 1 } });
-    return readArchive(path.join(directory, 'test'));
+    return readTileArchive('test', directory);
   }
 
   test('indexes low zooms first, and keeps the given order within a zoom', () => {
-    const { imagesByKey } = writeAndRead(
+    const { imagesByKey } = writeAndReadArchive(
       createTile(1, 1, 'east'),
       createTile(1, 0, 'west'),
       createTile(0, 0, 'world'),
@@ -62,26 +42,27 @@ describe('writeTileArchive', () => {
   });
 
   test('stores identical images once', () => {
-    const { byteCount } = writeAndRead(createTile(1, 0, 'land'), createTile(1, 1, 'land'));
+    const { byteCount } = writeAndReadArchive(createTile(1, 0, 'land'), createTile(1, 1, 'land'));
     expect(byteCount).toBe(getIndexByteCount(2) + 'land'.length);
   });
 
   test('changes the content hash when an image changes', () => {
-    const getHash = (text: string) => writeAndRead(createTile(0, 0, text)).manifest.contentHash;
+    const getHash = (text: string) =>
+      writeAndReadArchive(createTile(0, 0, text)).manifest.contentHash;
     expect(getHash('old')).toBe(getHash('old'));
     expect(getHash('old')).not.toBe(getHash('new'));
   });
 
   test('rejects a repeated address', () => {
-    expect(() => writeAndRead(createTile(0, 0, 'a'), createTile(0, 0, 'b'))).toThrow(
+    expect(() => writeAndReadArchive(createTile(0, 0, 'a'), createTile(0, 0, 'b'))).toThrow(
       'tile "0/0/0" is duplicated',
     );
   });
 });
 
 describe('the bundled street map', () => {
-  const light = readArchive(path.join(ASSETS_DIRECTORY, 'tiles/street-light'));
-  const dark = readArchive(path.join(ASSETS_DIRECTORY, 'tiles/street-dark'));
+  const light = readTileArchive('street-light');
+  const dark = readTileArchive('street-dark');
 
   function listUncoveredNames(places: readonly (Coordinate & { name: string })[], z: number) {
     const isCovered = (place: Coordinate): boolean => {
@@ -107,8 +88,8 @@ describe('the bundled street map', () => {
   });
 
   test('lets the camera reach every station', () => {
-    const networkBox = computeBox(listStations().map(projectCoordinate));
-    expect(containsBox(light.manifest.bounds, networkBox)).toBe(true);
+    const networkBox = computeBounds(listStations().map(projectCoordinate));
+    expect(containsBounds(light.manifest.bounds, networkBox)).toBe(true);
   });
 
   test.each([

@@ -1,37 +1,29 @@
 /** These fail when the network has been rebuilt and the diagram has not. */
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import sharp from 'sharp';
 
 import { diagramColors } from '@/constants/diagramStyle';
 import { DIAGRAM_DETAIL_LEVEL, type PagePoint } from '@/models/diagram';
 import type { ColorScheme } from '@/models/settings';
 import { getDiagramStation, listDiagramTracks } from '@/services/diagram/diagramData';
+import { measureShapeDistance } from '@/services/diagram/shapeGeometry';
 import { getLineColor } from '@/services/map/lineColors';
-import {
-  getPagePoint,
-  measureShapeDistance,
-  projectPagePoint,
-} from '@/services/diagram/pageGeometry';
-import { decodeTileIndex, getIndexByteCount } from '@/services/tiles/tileArchive';
+import { getPagePoint, projectPagePoint } from '@/services/diagram/pageGeometry';
+import { formatTileKey } from '@/services/tiles/tileArchive';
 import { listStations } from '@/services/transit/stations';
 import { listTracks } from '@/services/transit/tracks';
 
-import { ASSETS_DIRECTORY } from '../../../scripts/common/paths';
 import { getLineByName, getStationByName } from '../../support/network';
-
-const readAsset = (fileName: string) =>
-  readFileSync(path.join(ASSETS_DIRECTORY, 'tiles', fileName));
+import { readTileArchive } from '../../support/readTileArchive';
 
 /** Returns the color of the deepest level at `point`. */
 async function readPixelColor(scheme: ColorScheme, point: PagePoint) {
-  const archive = readAsset(`diagram-${scheme}.tiles`);
-  const { tileCount, maxZoom } = JSON.parse(readAsset(`diagram-${scheme}.json`).toString());
+  const {
+    manifest: { maxZoom },
+    imagesByKey,
+  } = readTileArchive(`diagram-${scheme}`);
   const [column, row] = Object.values(projectPagePoint(point)).map((value) => value * 2 ** maxZoom);
-  const { offset, length } = decodeTileIndex(
-    archive.subarray(0, getIndexByteCount(tileCount)),
-  ).find(({ z, x, y }) => z === maxZoom && x === Math.floor(column) && y === Math.floor(row));
-  const image = sharp(archive.subarray(offset, offset + length));
+  const address = { z: maxZoom, x: Math.floor(column), y: Math.floor(row) };
+  const image = sharp(imagesByKey.get(formatTileKey(address)));
   const { width } = await image.metadata();
   const [left, top] = [column, row].map((value) => Math.floor((value % 1) * width));
   const pixel = await image
@@ -107,6 +99,6 @@ describe.each(['light', 'dark'] as const)('the %s tiles', (scheme) => {
 
 test('both archives together take at most 15 MB', () => {
   expect(
-    readAsset('diagram-light.tiles').length + readAsset('diagram-dark.tiles').length,
+    readTileArchive('diagram-light').byteCount + readTileArchive('diagram-dark').byteCount,
   ).toBeLessThanOrEqual(15e6);
 });

@@ -1,3 +1,4 @@
+import { computeDistance } from '@/services/geo/points';
 import { getStation } from '@/services/transit/stations';
 
 import { roundCorners } from '../../../scripts/diagram/geometry/paths';
@@ -6,7 +7,6 @@ import { wrapName } from '../../../scripts/diagram/labels/wrapName';
 import { fitSymbol } from '../../../scripts/diagram/layout/fitSymbol';
 import { traceTracks } from '../../../scripts/diagram/layout/traceTracks';
 import type { DiagramSource } from '../../../scripts/diagram/readSource';
-import { computeDistance } from '../../../scripts/tiles/geometry';
 import { getLineByName, getStationByName } from '../../support/network';
 
 const toPoints = (...pairs: number[][]) => pairs.map(([x, y]) => ({ x, y }));

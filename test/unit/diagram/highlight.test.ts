@@ -8,14 +8,10 @@ import {
   buildRouteHighlight,
   type DiagramHighlight,
 } from '@/services/diagram/diagramHighlight';
-import {
-  getPagePoint,
-  getPageScale,
-  measureShapeDistance,
-  unprojectToPage,
-} from '@/services/diagram/pageGeometry';
+import { layOutDiagramMarkers } from '@/services/diagram/layOutDiagramMarkers';
+import { getPagePoint, getPageScale, unprojectToPage } from '@/services/diagram/pageGeometry';
 import { findTappedStation, listOverlayHotspots } from '@/services/diagram/findTappedStation';
-import { placeDiagramMarkers } from '@/services/diagram/placeDiagramMarkers';
+import { measureShapeDistance } from '@/services/diagram/shapeGeometry';
 import { listLines } from '@/services/transit/lines';
 import { getStation, listStations, toStationPlace } from '@/services/transit/stations';
 
@@ -29,8 +25,8 @@ const stationPlaceArbitrary = fc.constantFrom(...listStations()).map(toStationPl
 const highlightRoute = (origin: Place, destination: Place) =>
   buildRouteHighlight(findBestRoute(origin, destination));
 
-function placeMarkers(highlight: DiagramHighlight, zoom: number) {
-  return placeDiagramMarkers(highlight, null, {
+function layOutMarkers(highlight: DiagramHighlight, zoom: number) {
+  return layOutDiagramMarkers(highlight, null, {
     zoom,
     fontScale: 1,
     viewWidth: PHONE_AREA.size.width,
@@ -104,7 +100,7 @@ describe('a route', () => {
     );
     const camera = frameHighlight(highlight, PHONE_AREA);
 
-    const edgeOffsets = placeMarkers(highlight, camera.zoom).names.flatMap(({ point, frame }) => {
+    const edgeOffsets = layOutMarkers(highlight, camera.zoom).names.flatMap(({ point, frame }) => {
       const left = (point.x - unprojectToPage(camera).x) * getPageScale(camera.zoom) + frame.left;
       return [left, left + frame.width];
     });
@@ -116,7 +112,7 @@ describe('a route', () => {
   test('can be tapped on a stop and a name that the tiles of its zoom do not show', () => {
     const station = getStationByName('Cadet');
     const highlight = highlightRoute(toStationPlace(station), getStationPlace('Juvisy'));
-    const { names } = placeMarkers(highlight, 1);
+    const { names } = layOutMarkers(highlight, 1);
     const { point, frame } = names.find(({ stationId }) => stationId === station.id);
     const namePoint = {
       x: point.x + (frame.left + frame.width / 2) / getPageScale(1),
@@ -138,7 +134,7 @@ describe('a route', () => {
       (origin, destination) => {
         const highlight = highlightRoute(origin, destination);
 
-        const { names } = placeMarkers(highlight, frameHighlight(highlight, PHONE_AREA).zoom);
+        const { names } = layOutMarkers(highlight, frameHighlight(highlight, PHONE_AREA).zoom);
 
         expect(names.map(({ stationId }) => stationId)).toEqual(
           expect.arrayContaining([origin.refId, destination.refId]),
@@ -172,7 +168,7 @@ describe('a line', () => {
   });
 
   test('redraws each name over the printed one at the reading zoom', () => {
-    const { names } = placeMarkers(buildLineHighlight(getLineByName('1').id), 4);
+    const { names } = layOutMarkers(buildLineHighlight(getLineByName('1').id), 4);
 
     expect(names).toHaveLength(25);
     for (const { stationId, point, rows } of names) {

@@ -6,9 +6,9 @@ import {
 } from '@/services/diagram/diagramData';
 import { findTappedStation } from '@/services/diagram/findTappedStation';
 import { getPagePoint, getPageScale } from '@/services/diagram/pageGeometry';
+import { interpolatePoint } from '@/services/geo/points';
 import { listStations } from '@/services/transit/stations';
 
-import { interpolatePoint } from '../../../scripts/tiles/geometry';
 import { getStationByName } from '../../support/network';
 
 test.each([3.5, 5])('at zoom %d, the hotspot of every station resolves to that station', (zoom) => {

@@ -1,6 +1,7 @@
-/** Places the names and line badges of a highlight or a selection. Lengths are in points. */
+/** Positions the names and line badges of a highlight or a selection. Lengths are in points. */
 import type { PagePoint } from '@/models/diagram';
 import type { Frame } from '@/models/map';
+import { computeDistance, interpolatePoint } from '@/services/geo/points';
 import { getBadgeFrame } from '@/services/map/markerCandidates';
 import { getStation } from '@/services/transit/stations';
 
@@ -31,25 +32,25 @@ interface BadgeMarker {
 /** A printed name at a corner of a round symbol reaches into its bounding square. */
 const SYMBOL_CORE_RATIO = 0.7;
 
-function placeNames(stops: readonly DiagramStop[], context: OverlayContext): NameMarker[] {
+function layOutNames(stops: readonly DiagramStop[], context: OverlayContext): NameMarker[] {
   const { space, zoom } = context;
   for (const stop of stops) {
     const size = 2 * SYMBOL_CORE_RATIO * getStopRadius(stop, zoom);
     for (const point of getDiagramStation(stop.stationId).symbol.points) {
-      space.reserve(point, { left: -size / 2, top: -size / 2, width: size, height: size });
+      space.reserveFrame(point, { left: -size / 2, top: -size / 2, width: size, height: size });
     }
   }
   return stops.flatMap((stop) => {
     const name = chooseOverlayName(stop, context);
     if (!name) return [];
     const point = getPagePoint(getStation(stop.stationId));
-    space.reserve(point, name.frame);
+    space.reserveFrame(point, name.frame);
     return { ...name, stationId: stop.stationId, point };
   });
 }
 
 /** Puts the badge in the middle of the longest straight run that has room for it. */
-function placeBadge(
+function layOutBadge(
   { line, points }: DiagramPath,
   { space, fontScale }: OverlayContext,
 ): BadgeMarker[] {
@@ -57,22 +58,19 @@ function placeBadge(
   const frame = getBadgeFrame(line, fontScale);
   const run = points
     .slice(1)
-    .map((end, index) => {
-      const { x, y } = points[index];
-      return {
-        middle: { x: (x + end.x) / 2, y: (y + end.y) / 2 },
-        length: Math.hypot(end.x - x, end.y - y),
-      };
-    })
+    .map((end, index) => ({
+      middle: interpolatePoint(points[index], end, 0.5),
+      length: computeDistance(points[index], end),
+    }))
     .sort((first, second) => second.length - first.length)
     .find(({ middle }) => !space.isReserved(middle, frame));
   if (!run) return [];
-  space.reserve(run.middle, frame);
+  space.reserveFrame(run.middle, frame);
   return [{ lineId: line.id, point: run.middle, frame }];
 }
 
-/** What is placed first keeps its area: the selection, key stops, badges, then the other stops. */
-export function placeDiagramMarkers(
+/** In order of priority: the selection, key stops, badges, then the other stops. */
+export function layOutDiagramMarkers(
   highlight: DiagramHighlight | null,
   selectedStationId: string | null,
   { zoom, fontScale, viewWidth }: { zoom: number; fontScale: number; viewWidth: number },
@@ -87,10 +85,10 @@ export function placeDiagramMarkers(
     stops.filter((stop) => stop.role === role && stop.stationId !== selectedStationId);
 
   const selectedStops = selectedStationId === null ? [] : [toKeyStop(selectedStationId)];
-  const keyNames = placeNames(
+  const keyNames = layOutNames(
     [...selectedStops, ...listStops('destination'), ...listStops('key')],
     context,
   );
-  const badges = paths.flatMap((path) => placeBadge(path, context));
-  return { names: [...placeNames(listStops('intermediate'), context), ...keyNames], badges };
+  const badges = paths.flatMap((path) => layOutBadge(path, context));
+  return { names: [...layOutNames(listStops('intermediate'), context), ...keyNames], badges };
 }

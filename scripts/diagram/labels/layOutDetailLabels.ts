@@ -4,7 +4,7 @@ import { indexArtwork, indexRivers, indexSymbols } from '../layout/obstacles';
 import { CITY_FONT_SIZE, SUBURB_FONT_SIZE } from '../style';
 import { annealLabels } from './annealLabels';
 import type { LabelContent } from './labelBlocks';
-import { generateLabelCandidates, takeCandidates, type PlacedLabel } from './labelCandidates';
+import { generateLabelCandidates, takeCandidates, type PositionedLabel } from './labelCandidates';
 
 const MAX_CANDIDATE_COUNT = 60;
 const MIN_CLEARANCE = 0.15;
@@ -32,13 +32,13 @@ function getLabelContent({
   };
 }
 
-/** Places every station's label. One that has no room overlaps something, for `listOverlaps` to report. */
-export function placeDetailLabels(layout: NetworkLayout): PlacedLabel[] {
+/** Labels every station. A label that has no room keeps an overlap, which `listOverlaps` reports. */
+export function layOutDetailLabels(layout: NetworkLayout): PositionedLabel[] {
   const artwork = indexArtwork(layout);
   const symbols = indexSymbols(layout.nodes);
   const rivers = indexRivers(layout);
 
-  function computeSurroundingsCost({ node, shapes }: PlacedLabel): number {
+  function computeSurroundingsCost({ node, shapes }: PositionedLabel): number {
     const otherNodes = symbols
       .listNear(shapes, AMBIGUITY_DISTANCE)
       .filter((other) => other !== node);
@@ -49,12 +49,12 @@ export function placeDetailLabels(layout: NetworkLayout): PlacedLabel[] {
     );
   }
 
-  const isClear = ({ shapes }: PlacedLabel): boolean =>
+  const isClear = ({ shapes }: PositionedLabel): boolean =>
     artwork.isClear(shapes, MIN_CLEARANCE) && symbols.isClear(shapes, MIN_CLEARANCE);
 
   return annealLabels(
     layout.nodes.map((node) => {
-      const generateCandidates = (): Iterable<PlacedLabel> =>
+      const generateCandidates = (): Iterable<PositionedLabel> =>
         generateLabelCandidates(node, getLabelContent(node), node.override?.labelSide);
       const candidates = takeCandidates(generateCandidates(), isClear, MAX_CANDIDATE_COUNT)
         .map((label) => ({ ...label, cost: label.cost + computeSurroundingsCost(label) }))

@@ -1,8 +1,6 @@
 import { create, type Font, type GlyphRun } from 'fontkit';
 import { readFileSync } from 'node:fs';
 
-import type { TileColorName } from '../tileColors';
-
 function readInterFont(variant: string): Font {
   const filePath = require.resolve(`@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`);
   return create(readFileSync(filePath)) as Font;
@@ -17,14 +15,9 @@ const FONTS = {
 
 export interface FontStyle {
   fontName: keyof typeof FONTS;
-  /** In points, as are all lengths in this directory. */
+  /** Sets the unit of every length in the result. */
   fontSize: number;
   letterSpacing: number;
-}
-
-export interface TextStyle extends FontStyle {
-  color: TileColorName;
-  haloColor: TileColorName;
 }
 
 /** A glyph's shape in font units, y up, centered on its advance and on the text's midline. */

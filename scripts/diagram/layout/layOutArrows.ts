@@ -1,7 +1,8 @@
 import type { DiagramTrack, PagePoint } from '@/models/diagram';
+import { computeDistance } from '@/services/geo/points';
 import { listEdges } from '@/services/transit/edges';
 
-import { computeDistance, measureLine } from '../../tiles/geometry';
+import { measureLine } from '../../common/measureLine';
 import { computeAngle } from '../geometry/shapes';
 
 export interface Arrow {
@@ -24,7 +25,7 @@ function listTraveledKeys(): string[] {
 }
 
 /** Returns an arrow in the middle of each track that is traveled one way only, where it has room. */
-export function placeArrows(tracks: readonly DiagramTrack[]): Arrow[] {
+export function layOutArrows(tracks: readonly DiagramTrack[]): Arrow[] {
   const traveledKeys = new Set(listTraveledKeys());
   const arrows: Arrow[] = [];
   for (const { lineId, fromStationId, toStationId, points } of tracks) {

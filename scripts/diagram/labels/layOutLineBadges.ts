@@ -1,14 +1,14 @@
 import type { PagePoint } from '@/models/diagram';
 import type { Line } from '@/models/transit';
+import { computeDistance, interpolatePoint } from '@/services/geo/points';
 import { getLine } from '@/services/transit/lines';
 
-import { computeDistance, interpolatePoint } from '../../tiles/geometry';
 import { measureBadge } from '../draw/drawBadge';
 import { ShapeIndex } from '../geometry/ShapeIndex';
 import { offsetPoint } from '../geometry/shapes';
 import type { NetworkLayout, StationNode } from '../layout/layOutNetwork';
 import { indexArtwork } from '../layout/obstacles';
-import { getItemShape, type PlacedItem, type PlacedLabel } from './labelCandidates';
+import { getItemShape, type PositionedItem, type PositionedLabel } from './labelCandidates';
 
 /** Fractions of a straight run at which a badge is tried. */
 const RUN_FRACTIONS = [0.5, 0.35, 0.65];
@@ -17,7 +17,7 @@ const MIN_RUN_LENGTH = 2;
 const MIN_SPACING_ALONG_LINE = 17;
 const MIN_CLEARANCE = 0.35;
 
-function createBadgeItem(line: Line, center: PagePoint, height: number): PlacedItem {
+function createBadgeItem(line: Line, center: PagePoint, height: number): PositionedItem {
   const content = { type: 'line', line } as const;
   const width = measureBadge(content, height);
   return {
@@ -29,20 +29,20 @@ function createBadgeItem(line: Line, center: PagePoint, height: number): PlacedI
   };
 }
 
-function isBadgeOfLine({ content }: PlacedItem, line: Line): boolean {
+function isBadgeOfLine({ content }: PositionedItem, line: Line): boolean {
   return typeof content !== 'string' && content.type === 'line' && content.line === line;
 }
 
 /** Repeats each line's badge on its longest straight runs: a phone rarely shows a terminus. */
-export function placeLineBadges(
+export function layOutLineBadges(
   layout: NetworkLayout,
   nodes: readonly StationNode[],
-  labels: readonly PlacedLabel[],
+  labels: readonly PositionedLabel[],
   height: number,
-): PlacedItem[] {
+): PositionedItem[] {
   const artwork = indexArtwork(layout);
-  const occupied = new ShapeIndex<true>();
-  occupied.insert(
+  const occupiedShapes = new ShapeIndex<true>();
+  occupiedShapes.insert(
     [...nodes.map((node) => node.symbol), ...labels.flatMap((label) => label.shapes)],
     true,
   );
@@ -58,7 +58,7 @@ export function placeLineBadges(
     .filter(({ length }) => length >= MIN_RUN_LENGTH * height)
     .sort((first, second) => second.length - first.length);
 
-  const badges: PlacedItem[] = [];
+  const badges: PositionedItem[] = [];
   for (const { line, start, end } of runs) {
     const lineBadges = [...labelItems, ...badges].filter((item) => isBadgeOfLine(item, line));
     const candidates = RUN_FRACTIONS.map((fraction) =>
@@ -73,12 +73,12 @@ export function placeLineBadges(
         ) &&
         // The badge's own line is the only artwork under it.
         artwork.listNear(shapes, clearance / 2).length === 1 &&
-        occupied.isClear(shapes, clearance)
+        occupiedShapes.isClear(shapes, clearance)
       );
     });
     if (!badge) continue;
     badges.push(badge);
-    occupied.insert([getItemShape(badge)], true);
+    occupiedShapes.insert([getItemShape(badge)], true);
   }
   return badges;
 }

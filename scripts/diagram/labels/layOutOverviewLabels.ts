@@ -6,7 +6,7 @@ import { measureGap } from '../geometry/shapes';
 import type { NetworkLayout, StationNode } from '../layout/layOutNetwork';
 import { indexArtwork, indexLineSamples, indexSymbols } from '../layout/obstacles';
 import type { LabelContent } from './labelBlocks';
-import { generateLabelCandidates, takeCandidates, type PlacedLabel } from './labelCandidates';
+import { generateLabelCandidates, takeCandidates, type PositionedLabel } from './labelCandidates';
 
 const MAX_CANDIDATE_COUNT = 200;
 // Lengths as multiples of the font size.
@@ -31,12 +31,12 @@ function getLabelContent({ station, override }: StationNode, fontSize: number): 
  * Names as many of the stations as fit, in their order. At this size a name is wider than the gaps
  * between the central lines, so the name of a major station may cross a line, on a halo.
  */
-export function placeOverviewLabels(
+export function layOutOverviewLabels(
   layout: NetworkLayout,
   majorNodes: readonly StationNode[],
   optionalNodes: readonly StationNode[],
   fontSize: number,
-): PlacedLabel[] {
+): PositionedLabel[] {
   const artwork = indexArtwork(layout);
   const lineSamples = indexLineSamples(layout);
   const interchanges = indexSymbols(layout.nodes.filter((node) => node.isInterchange));
@@ -48,11 +48,11 @@ export function placeOverviewLabels(
   const countOtherSymbols = (node: StationNode, shapes: RoundedShape[]): number =>
     reservedSymbols.listNear(shapes, MIN_LABEL_GAP * fontSize).filter((other) => other !== node)
       .length;
-  const computeCoverCost = ({ shapes }: PlacedLabel): number =>
+  const computeCoverCost = ({ shapes }: PositionedLabel): number =>
     (HIDDEN_LINE_COST * lineSamples.listNear(shapes, clearance).length) / fontSize +
     HIDDEN_INTERCHANGE_COST * interchanges.listNear(shapes, clearance).length;
 
-  function isAllowed({ node, shapes }: PlacedLabel): boolean {
+  function isAllowed({ node, shapes }: PositionedLabel): boolean {
     const symbolGap = Math.min(...shapes.map((shape) => measureGap(shape, node.symbol)));
     return (
       names.isClear(shapes, MIN_LABEL_GAP * fontSize) &&
