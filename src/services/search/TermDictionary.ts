@@ -19,6 +19,7 @@ interface DictionaryTerm<Posting> {
 
 /** A shorter prefix is within one edit of too many words. */
 const MIN_MISSPELLED_PREFIX_LENGTH = 5;
+const MIN_REORDERED_LENGTH = 5;
 
 /** The set of characters in `text`, hashed into 32 bits. */
 function buildLetterMask(text: string): number {
@@ -68,9 +69,12 @@ export class TermDictionary<Posting> {
     const maxTypoCount = getMaxTypoCount(typed);
     if (maxTypoCount === 0) return [];
 
+    const typedLetterMask = buildLetterMask(typed);
     const matches: TermMatch<Posting>[] = [];
-    for (const { text, postings } of this.listTypoCandidates(typed, maxTypoCount)) {
-      const { wholeWord, prefix } = countTypos(typed, text, maxTypoCount);
+    for (const { text, letterMask, postings } of this.listTypoCandidates(typed, maxTypoCount)) {
+      // The right letters in the wrong order, as in "effiel", get two typos in a short word too.
+      const hasSameLetters = letterMask === typedLetterMask && typed.length >= MIN_REORDERED_LENGTH;
+      const { wholeWord, prefix } = countTypos(typed, text, hasSameLetters ? 2 : maxTypoCount);
       if (prefix === 0) continue;
       if (wholeWord < Infinity) matches.push({ postings, isWholeWord: true, typoCount: wholeWord });
       if (prefix < wholeWord && typed.length >= MIN_MISSPELLED_PREFIX_LENGTH) {

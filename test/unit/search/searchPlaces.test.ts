@@ -39,6 +39,8 @@ const STATION_CASES = {
     monparn: 'Montparnasse - Bienvenüe',
     batsille: 'Bastille',
     vastille: 'Bastille',
+    'effiel tower': 'Eiffel Tower',
+    luover: 'Louvre Museum',
     'denfer rochero': 'Denfert-Rochereau',
     'gare de lion': 'Gare de Lyon',
     'gare di nord': 'Gare du Nord',
