@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native-svg';
 
 import type { PagePoint } from '@/models/diagram';
@@ -120,4 +120,14 @@ test('the zoom buttons stop at the deepest tile level', async () => {
   }
 
   expect(getTileViewport('diagram').camera.zoom).toBe(5);
+});
+
+test('two quick taps on a zoom button add up', async () => {
+  await launchDiagram();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+  await waitForCamera();
+
+  expect(getTileViewport('diagram').camera.zoom).toBe(2);
 });

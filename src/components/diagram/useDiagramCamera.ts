@@ -34,17 +34,28 @@ export function useDiagramCamera(
     return highlight ? frameHighlight(highlight, area) : frameCentralParis(area.insets);
   });
 
+  // Lets quick taps on a zoom button add up while the first one is still animating.
+  const targetCameraRef = useRef(camera);
+
+  function moveCamera(target: ViewportCamera): void {
+    targetCameraRef.current = target;
+    viewportRef.current?.animateCamera(target);
+  }
+
+  function settleCamera(viewport: Viewport): void {
+    targetCameraRef.current = viewport.camera;
+    setCamera(viewport.camera);
+  }
+
   const showHighlight = useEffectEvent((target: DiagramHighlight) =>
-    viewportRef.current?.animateCamera(frameHighlight(target, area)),
+    moveCamera(frameHighlight(target, area)),
   );
   useEffect(() => {
     if (highlight) showHighlight(highlight);
   }, [highlight]);
 
   const showPlace = useEffectEvent((place: Place) =>
-    viewportRef.current?.animateCamera(
-      frameStation(getDiagramAnchor(place), area.insets, camera.zoom),
-    ),
+    moveCamera(frameStation(getDiagramAnchor(place), area.insets, camera.zoom)),
   );
   useEffect(() => {
     if (selectedPlace) showPlace(selectedPlace);
@@ -52,9 +63,11 @@ export function useDiagramCamera(
 
   /** Lands on a whole zoom, where tiles are sharpest. */
   function zoomBy(zoomDelta: number): void {
-    const { zoom } = clampCamera({ ...camera, zoom: Math.round(camera.zoom) + zoomDelta }, limits);
-    viewportRef.current?.animateCamera(reframeAtZoom(camera, zoom, area.insets));
+    const startCamera = targetCameraRef.current;
+    const requestedZoom = Math.round(startCamera.zoom) + zoomDelta;
+    const { zoom } = clampCamera({ ...startCamera, zoom: requestedZoom }, limits);
+    moveCamera(reframeAtZoom(startCamera, zoom, area.insets));
   }
 
-  return { camera, viewportRef, onSettle: (viewport) => setCamera(viewport.camera), zoomBy };
+  return { camera, viewportRef, onSettle: settleCamera, zoomBy };
 }
