@@ -3,6 +3,7 @@
  * tile would shift flat colors, and the seams would show.
  */
 import sharp from 'sharp';
+import { parseColor } from '@/utils/hexColor';
 
 type Rgb = number[];
 
@@ -11,10 +12,6 @@ export type Blend = [fromColor: string, toColor: string, shadeCount: number];
 
 /** For 2, 4 and 8 bits per pixel. */
 const PALETTE_SIZES = [4, 16, 256];
-
-function parseColor(hexColor: string): Rgb {
-  return [...Buffer.from(hexColor.slice(1), 'hex')];
-}
 
 function listShades([fromColor, toColor, shadeCount]: Blend): Rgb[] {
   const [from, to] = [fromColor, toColor].map(parseColor);

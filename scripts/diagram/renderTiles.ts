@@ -1,8 +1,7 @@
 import type { DiagramColors } from '@/constants/diagramStyle';
 import { DIAGRAM_PAGE_SIZE } from '@/models/diagram';
-import { createCenteredBounds, type Bounds } from '@/services/geo/bounds';
+import { createCenteredBounds, intersectsBounds, type Bounds } from '@/services/geo/bounds';
 import { TILE_SIZE_POINTS } from '@/services/geo/mercator';
-import { intersectsBounds } from '@/services/map/camera';
 
 import { createPaletteEncoder, type Blend } from '../common/createPaletteEncoder';
 import type { RenderedTile } from '../common/writeTileArchive';

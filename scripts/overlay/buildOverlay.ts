@@ -2,8 +2,8 @@ import { encode } from '@googlemaps/polyline-codec';
 import simplify from 'simplify-js';
 
 import type { Line, Station, Track, TransitMode } from '@/models/transit';
+import { computeBounds } from '@/services/geo/bounds';
 import type { Point } from '@/services/geo/points';
-import { computeBounds } from '@/services/map/camera';
 import { DETAIL_LEVELS, type DetailLevel } from '@/services/map/detailLevels';
 import { OVERLAY_PRECISION, type EncodedLevel, type EncodedOverlay } from '@/services/map/mapData';
 

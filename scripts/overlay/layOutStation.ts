@@ -1,7 +1,8 @@
 import type { Station } from '@/models/transit';
 import { computeDistance, type Point } from '@/services/geo/points';
 import type { DetailLevel } from '@/services/map/detailLevels';
-import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from '@/services/map/labelText';
+import { getLabelFrame, LABEL_DIRECTIONS } from '@/services/map/frames';
+import { measureLabel } from '@/services/map/labelText';
 import { findMinimum } from '@/utils/findMinimum';
 import { computeMean } from '../common/numbers';
 

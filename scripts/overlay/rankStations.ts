@@ -1,5 +1,5 @@
 import type { Line, Station } from '@/models/transit';
-import { listTerminusIds } from '@/services/map/highlight';
+import { listBranchEndIds } from '@/services/transit/lines';
 
 export interface RankedStation {
   station: Station;
@@ -20,7 +20,7 @@ export function rankStations(
   stations: readonly Station[],
   lines: readonly Line[],
 ): RankedStation[] {
-  const terminusIds = new Set(lines.flatMap(listTerminusIds));
+  const terminusIds = new Set(lines.flatMap(listBranchEndIds));
   return stations
     .map((station) => ({ station, minZoom: getMinZoom(station, terminusIds.has(station.id)) }))
     .sort(

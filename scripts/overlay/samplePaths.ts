@@ -1,8 +1,8 @@
 import type { Line, Track } from '@/models/transit';
 import { getWorldSize, projectCoordinate } from '@/services/geo/mercator';
 import { scalePoint, type Point } from '@/services/geo/points';
-import { chainTracks } from '@/services/map/chainTracks';
 import { getLineWidth, type DetailLevel } from '@/services/map/detailLevels';
+import { chainTracks } from '@/services/transit/chainTracks';
 import { measureLine } from '../common/measureLine';
 
 /** In points at the level's zoom. */

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { INITIAL_CAMERA, MAX_OFFLINE_ZOOM, MAX_ONLINE_ZOOM, MIN_ZOOM } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
-import type { Camera, MapOverlay, StreetMapHandle } from '@/models/map';
+import type { Camera, MapArea, MapOverlay, StreetMapHandle } from '@/models/map';
 import { framePoint, reframeAtZoom } from '@/services/geo/framing';
 import { projectCoordinate } from '@/services/geo/mercator';
-import type { MapArea } from '@/services/map/camera';
 import { fitOverlay } from '@/services/map/overlayCamera';
 import { projectCamera, unprojectCamera } from '@/services/tiles/streetCamera';
 

@@ -3,7 +3,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
-import type { MapArea } from '@/services/map/camera';
+import type { MapArea } from '@/models/map';
 
 import { useOverlayFontScale } from './useOverlayFontScale';
 

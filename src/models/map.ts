@@ -29,6 +29,11 @@ export interface MapInsets {
   bottom: number;
 }
 
+export interface MapArea {
+  size: Size;
+  insets: MapInsets;
+}
+
 /** What the map highlights. It survives a change of display mode. */
 export type MapOverlay =
   | { type: 'route'; route: Route }

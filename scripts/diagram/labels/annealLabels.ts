@@ -1,6 +1,5 @@
 /** Chooses one candidate per label by simulated annealing. The seed makes the result repeatable. */
-import { computeBounds, padBounds, type Bounds } from '@/services/geo/bounds';
-import { intersectsBounds } from '@/services/map/camera';
+import { computeBounds, intersectsBounds, padBounds, type Bounds } from '@/services/geo/bounds';
 
 import { createSeededRandom, pickRandomItem } from '../../common/seededRandom';
 import { measureGap } from '../geometry/shapes';

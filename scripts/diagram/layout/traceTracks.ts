@@ -3,7 +3,7 @@ import simplify from 'simplify-js';
 import type { DiagramTrack, PagePoint } from '@/models/diagram';
 import type { Line } from '@/models/transit';
 import { getStation } from '@/services/transit/stations';
-import { listTracks } from '@/services/transit/tracks';
+import { listLineTracks } from '@/services/transit/tracks';
 
 import { locateOnPath, slicePath } from '../geometry/paths';
 import type { AuthoredLine } from '../readContent';
@@ -57,23 +57,21 @@ export function traceTracks(
     return platform.point;
   }
 
-  return listTracks()
-    .filter(({ lineId }) => lineId === line.id)
-    .map(({ lineId, fromStationId, toStationId }) => {
-      const from = getPlatformPoint(fromStationId);
-      const to = getPlatformPoint(toStationId);
-      const path = sliceAuthoredPath(authoredPaths, from, to) ?? findShortestPath(from, to);
-      if (!path) {
-        throw new Error(
-          `line ${line.shortName} has no path between ${describeStation(fromStationId)} and ` +
-            `${describeStation(toStationId)}: add one to lines.json`,
-        );
-      }
-      return {
-        lineId,
-        fromStationId,
-        toStationId,
-        points: simplify(path, SIMPLIFICATION_TOLERANCE, true),
-      };
-    });
+  return listLineTracks(line.id).map(({ lineId, fromStationId, toStationId }) => {
+    const from = getPlatformPoint(fromStationId);
+    const to = getPlatformPoint(toStationId);
+    const path = sliceAuthoredPath(authoredPaths, from, to) ?? findShortestPath(from, to);
+    if (!path) {
+      throw new Error(
+        `line ${line.shortName} has no path between ${describeStation(fromStationId)} and ` +
+          `${describeStation(toStationId)}: add one to lines.json`,
+      );
+    }
+    return {
+      lineId,
+      fromStationId,
+      toStationId,
+      points: simplify(path, SIMPLIFICATION_TOLERANCE, true),
+    };
+  });
 }

@@ -12,7 +12,7 @@ import type { DiagramHighlight } from '@/services/diagram/diagramHighlight';
 import { drawHighlight, drawSelection } from '@/services/diagram/diagramPolylines';
 import { layOutDiagramMarkers } from '@/services/diagram/layOutDiagramMarkers';
 import { getPagePoint, projectPagePoint } from '@/services/diagram/pageGeometry';
-import { containsPoint } from '@/services/map/camera';
+import { containsPoint } from '@/services/geo/bounds';
 import { getVisibleBounds } from '@/services/tiles/visibleTiles';
 import { getStation } from '@/services/transit/stations';
 

@@ -7,6 +7,7 @@ import { diagramColors } from '@/constants/diagramStyle';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useOverlayFontScale } from '@/hooks/useOverlayFontScale';
 import { useTileArchive } from '@/hooks/useTileArchive';
+import type { MapArea } from '@/models/map';
 import type { Place } from '@/models/place';
 import type { Route } from '@/models/route';
 import type { Station } from '@/models/transit';
@@ -20,7 +21,6 @@ import { findTappedStation, listOverlayHotspots } from '@/services/diagram/findT
 import { layOutDiagramMarkers } from '@/services/diagram/layOutDiagramMarkers';
 import { unprojectToPage } from '@/services/diagram/pageGeometry';
 import type { WorldPoint } from '@/services/geo/mercator';
-import type { MapArea } from '@/services/map/camera';
 
 import { DiagramOverlay } from './DiagramOverlay';
 import { useDiagramCamera } from './useDiagramCamera';

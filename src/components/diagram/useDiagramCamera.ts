@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 
 import type { TileViewportHandle } from '@/components/viewport/TileViewport';
+import type { MapArea } from '@/models/map';
 import type { Place } from '@/models/place';
 import { frameCentralParis, frameHighlight, frameStation } from '@/services/diagram/diagramCamera';
 import { getDiagramAnchor, type DiagramHighlight } from '@/services/diagram/diagramHighlight';
 import { reframeAtZoom } from '@/services/geo/framing';
-import type { MapArea } from '@/services/map/camera';
 import {
   clampCamera,
   type CameraLimits,

@@ -2,9 +2,8 @@ import KDBush from 'kdbush';
 
 import type { PagePoint } from '@/models/diagram';
 import type { Frame } from '@/models/map';
-import type { Bounds } from '@/services/geo/bounds';
+import { computeBounds, intersectsBounds, type Bounds } from '@/services/geo/bounds';
 import { computeDistance, interpolatePoint } from '@/services/geo/points';
-import { computeBounds, intersectsBounds } from '@/services/map/camera';
 
 import type { DiagramPath } from './diagramHighlight';
 

@@ -1,6 +1,6 @@
 /** Chooses where a stop's name goes over the tiles. Lengths are in points. */
 import type { Frame } from '@/models/map';
-import { computeBounds } from '@/services/map/camera';
+import { computeBounds } from '@/services/geo/bounds';
 import { getStation } from '@/services/transit/stations';
 
 import { findPrintedLabel, getDiagramStation } from './diagramData';

@@ -1,8 +1,8 @@
 import { DIAGRAM_DETAIL_LEVEL } from '@/models/diagram';
-import type { MapInsets } from '@/models/map';
+import type { MapArea, MapInsets } from '@/models/map';
 import type { Station } from '@/models/transit';
+import { computeBounds } from '@/services/geo/bounds';
 import { frameBounds, framePoint } from '@/services/geo/framing';
-import { computeBounds, type MapArea } from '@/services/map/camera';
 import type { ViewportCamera } from '@/services/tiles/viewportCamera';
 
 import type { DiagramHighlight } from './diagramHighlight';

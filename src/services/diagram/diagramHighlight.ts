@@ -3,13 +3,12 @@ import type { PagePoint } from '@/models/diagram';
 import type { Place } from '@/models/place';
 import type { RideLeg, Route } from '@/models/route';
 import type { Line, Station, Track } from '@/models/transit';
-import { chainTracks } from '@/services/map/chainTracks';
-import { listTerminusIds } from '@/services/map/highlight';
 import { findPlaceStation } from '@/services/places/placeReference';
-import { getLine } from '@/services/transit/lines';
+import { chainTracks } from '@/services/transit/chainTracks';
+import { getLine, listBranchEndIds } from '@/services/transit/lines';
 import { findNearestStation } from '@/services/transit/nearestStation';
 import { getStation } from '@/services/transit/stations';
-import { listRideTracks, listTracks } from '@/services/transit/tracks';
+import { listLineTracks, listRideTracks } from '@/services/transit/tracks';
 
 import { listDiagramTracks } from './diagramData';
 import { getPagePoint } from './pageGeometry';
@@ -101,10 +100,10 @@ export function buildRouteHighlight({ legs, originPlace, destPlace }: Route): Di
 
 export function buildLineHighlight(lineId: string): DiagramHighlight {
   const line = getLine(lineId);
-  const chains = chainTracks(listTracks().filter((track) => track.lineId === lineId));
+  const chains = chainTracks(listLineTracks(lineId));
   return {
     paths: chains.map((chain) => tracePath(line, chain)),
-    stops: listStops(listTerminusIds(line).map(toKeyStop), [
+    stops: listStops(listBranchEndIds(line).map(toKeyStop), [
       { lineId, stationIds: line.stationSequence.flat() },
     ]),
   };

@@ -2,6 +2,7 @@
 import type { PagePoint } from '@/models/diagram';
 import type { Frame } from '@/models/map';
 import { computeDistance, interpolatePoint } from '@/services/geo/points';
+import { createCenteredFrame } from '@/services/map/frames';
 import { getBadgeFrame } from '@/services/map/markerCandidates';
 import { getStation } from '@/services/transit/stations';
 
@@ -37,7 +38,7 @@ function layOutNames(stops: readonly DiagramStop[], context: OverlayContext): Na
   for (const stop of stops) {
     const size = 2 * SYMBOL_CORE_RATIO * getStopRadius(stop, zoom);
     for (const point of getDiagramStation(stop.stationId).symbol.points) {
-      space.reserveFrame(point, { left: -size / 2, top: -size / 2, width: size, height: size });
+      space.reserveFrame(point, createCenteredFrame(size, size));
     }
   }
   return stops.flatMap((stop) => {

@@ -2,8 +2,9 @@
 import { LABEL_HALO_WIDTH, LABEL_LINE_HEIGHT } from '@/constants/mapStyle';
 import type { DiagramLabel, PagePoint } from '@/models/diagram';
 import type { Frame, MarkerLabel } from '@/models/map';
-import { computeBounds } from '@/services/map/camera';
-import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from '@/services/map/labelText';
+import { computeBounds } from '@/services/geo/bounds';
+import { getLabelAlignment, getLabelFrame, LABEL_DIRECTIONS } from '@/services/map/frames';
+import { measureLabel } from '@/services/map/labelText';
 
 /** Lengths are in points, from the center of the station's symbol. */
 export interface OverlayName {
@@ -14,9 +15,6 @@ export interface OverlayName {
   /** `y` is the midline of the row. */
   rows: { text: string; x: number; y: number }[];
 }
-
-/** By the x of the name's direction, plus 1. */
-const ALIGNMENTS = ['end', 'middle', 'start'] as const;
 
 /** Returns the name that covers the printed `label` exactly. */
 export function tracePrintedName(
@@ -61,7 +59,7 @@ export function listNamesAround(
       frame,
       fontSize,
       isBold,
-      alignment: ALIGNMENTS[direction.x + 1],
+      alignment: getLabelAlignment(side),
       rows: rows.map((text, index) => ({
         text,
         x,

@@ -1,5 +1,5 @@
 /** Cameras that keep their subject in the part of the view that no control covers. */
-import type { MapInsets, Size } from '@/models/map';
+import type { MapArea, MapInsets } from '@/models/map';
 import type { ViewportCamera } from '@/services/tiles/viewportCamera';
 
 import { getBoundsCenter } from './bounds';
@@ -17,7 +17,7 @@ export function framePoint({ x, y }: WorldPoint, zoom: number, insets: MapInsets
 /** Returns the closest camera within the zoom range that shows `bounds` uncovered. */
 export function frameBounds(
   bounds: WorldBounds,
-  { size, insets }: { size: Size; insets: MapInsets },
+  { size, insets }: MapArea,
   { minZoom, maxZoom }: { minZoom: number; maxZoom: number },
   { top, right, bottom, left } = FIT_PADDING,
 ): ViewportCamera {

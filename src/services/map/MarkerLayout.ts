@@ -3,17 +3,18 @@ import type { Place } from '@/models/place';
 import { getWorldSize, type WorldBounds, type WorldPoint } from '@/services/geo/mercator';
 import { getPlaceKey } from '@/services/places/placeKey';
 import { getPlaceName } from '@/services/places/placeName';
+import { getViewBounds } from '@/services/tiles/streetCamera';
 import type { ScreenPoint } from '@/services/tiles/viewportCamera';
 
-import { getViewBounds } from './camera';
 import { CollisionGrid } from './CollisionGrid';
 import type { DetailLevel } from './detailLevels';
-import { getLabelFrame, LABEL_DIRECTIONS, measureLabel } from './labelText';
+import { getLabelAlignment, getLabelFrame } from './frames';
+import { measureLabel } from './labelText';
 import { toMapMarker, type MarkerCandidate } from './toMapMarker';
 import type { SceneRequest } from './SceneRequest';
 
 const MAX_MARKER_COUNT = 150;
-/** Markers are placed this far beyond the view, in points, so that a short pan reveals no gap. */
+/** Markers extend this far beyond the view, in points, so that a short pan reveals no gap. */
 export const MARKER_MARGIN = 120;
 
 /** The halo and the empty corners of a label's frame, which may reach over a symbol's frame. */
@@ -23,18 +24,16 @@ const MAX_SPARSE_MARKER_COUNT = 24;
 const MIN_LABEL_SPACING = 1;
 const STRONG_FONT_INCREMENT = 1.5;
 const EMPTY_FRAME: Frame = { left: 0, top: 0, width: 0, height: 0 };
-/** By the x of the label's direction, plus 1. */
-const ALIGNMENTS = ['end', 'middle', 'start'] as const;
 
-interface PlacedMarker extends ScreenPoint {
+interface PositionedMarker extends ScreenPoint {
   candidate: MarkerCandidate;
   label: MarkerLabel | null;
 }
 
-/** Places symbols and labels greedily: what is placed first keeps its area. */
+/** A greedy layout of symbols and labels: what is added first keeps its area. */
 export class MarkerLayout {
-  private readonly markersById = new Map<string, PlacedMarker>();
-  private unlabeledMarkers: PlacedMarker[] = [];
+  private readonly markersById = new Map<string, PositionedMarker>();
+  private unlabeledMarkers: PositionedMarker[] = [];
   private readonly symbolGrid = new CollisionGrid();
   private readonly labelGrid = new CollisionGrid();
   private readonly obstacleGrid = new CollisionGrid();
@@ -84,16 +83,16 @@ export class MarkerLayout {
     return this.obstacleGrid.collides(this.toScreenPoint(point), EMPTY_FRAME, distance);
   }
 
-  /** Places the symbol whatever it covers, unless its id is placed or the layout is full. */
-  forceSymbol(candidate: MarkerCandidate): void {
+  /** Adds the symbol whatever it covers, unless its id is present or the layout is full. */
+  addSymbol(candidate: MarkerCandidate): void {
     const marker = this.createMarker(candidate);
     if (!marker) return;
     this.insertSymbol(marker);
     this.unlabeledMarkers.push(marker);
   }
 
-  /** Returns false, and places nothing, over a label or within `spacing` of another symbol. */
-  placeSymbol(candidate: MarkerCandidate, spacing: number): boolean {
+  /** Returns false, and adds nothing, over a label or within `spacing` of another symbol. */
+  tryAddSymbol(candidate: MarkerCandidate, spacing: number): boolean {
     const marker = this.createMarker(candidate);
     if (!marker || this.isSymbolBlocked(marker, spacing)) return false;
     this.insertSymbol(marker);
@@ -101,28 +100,28 @@ export class MarkerLayout {
     return true;
   }
 
-  /** As `placeSymbol`, but only if the label fits too. */
-  placeLabeledSymbol(
+  /** As `tryAddSymbol`, but only if the label fits too. */
+  tryAddLabeledSymbol(
     candidate: MarkerCandidate,
     spacing: number,
     labelSpacing = this.level.labelSpacing,
   ): boolean {
     const marker = this.createMarker(candidate);
     if (!marker || this.isSymbolBlocked(marker, spacing)) return false;
-    if (!this.placeLabel(marker, this.level.fontSize, labelSpacing, true)) return false;
+    if (!this.tryAddLabel(marker, this.level.fontSize, labelSpacing, true)) return false;
     this.insertSymbol(marker);
     return true;
   }
 
-  /** Labels the symbols placed since the last call, in their order. */
-  placeLabels(emphasis: 'normal' | 'strong' = 'normal'): void {
+  /** Labels the symbols added since the last call, in their order. */
+  addLabels(emphasis: 'normal' | 'strong' = 'normal'): void {
     const isStrong = emphasis === 'strong';
     const fontSize = this.level.fontSize + (isStrong ? STRONG_FONT_INCREMENT : 0);
     const isSparse = this.markersById.size <= MAX_SPARSE_MARKER_COUNT;
     const spacing = isStrong || isSparse ? MIN_LABEL_SPACING : this.level.labelSpacing;
     for (const marker of this.unlabeledMarkers) {
-      const isPlaced = this.placeLabel(marker, fontSize, spacing, true);
-      if (!isPlaced && isStrong) this.placeLabel(marker, fontSize, spacing, false);
+      const isAdded = this.tryAddLabel(marker, fontSize, spacing, true);
+      if (!isAdded && isStrong) this.tryAddLabel(marker, fontSize, spacing, false);
     }
     this.unlabeledMarkers = [];
   }
@@ -137,13 +136,13 @@ export class MarkerLayout {
     return { x: (x - this.origin.x) * this.worldSize, y: (y - this.origin.y) * this.worldSize };
   }
 
-  private createMarker(candidate: MarkerCandidate): PlacedMarker | null {
+  private createMarker(candidate: MarkerCandidate): PositionedMarker | null {
     if (this.isFull || this.markersById.has(candidate.id)) return null;
     const { x, y } = this.toScreenPoint(candidate);
     return { candidate, x, y, label: null };
   }
 
-  private isSymbolBlocked(marker: PlacedMarker, spacing: number): boolean {
+  private isSymbolBlocked(marker: PositionedMarker, spacing: number): boolean {
     const { symbolFrame } = marker.candidate;
     return (
       this.symbolGrid.collides(marker, symbolFrame, spacing) ||
@@ -151,7 +150,7 @@ export class MarkerLayout {
     );
   }
 
-  private insertSymbol(marker: PlacedMarker): void {
+  private insertSymbol(marker: PositionedMarker): void {
     const { id, symbol, symbolFrame } = marker.candidate;
     // The location dot must not displace the station that the user is standing at.
     if (symbol.type !== 'location') this.symbolGrid.insert(marker, symbolFrame);
@@ -159,8 +158,8 @@ export class MarkerLayout {
   }
 
   /** Gives `marker` its label on the first free side. Returns false if there is none. */
-  private placeLabel(
-    marker: PlacedMarker,
+  private tryAddLabel(
+    marker: PositionedMarker,
     baseFontSize: number,
     spacing: number,
     avoidsObstacles: boolean,
@@ -173,7 +172,7 @@ export class MarkerLayout {
     const isInView = x >= 0 && x <= viewWidth;
 
     for (let index = 0; index < candidate.labelSides.length; index++) {
-      const side = +candidate.labelSides[index];
+      const side = Number(candidate.labelSides[index]);
       const frame = getLabelFrame(candidate.symbolFrame, text, side);
       const left = x + frame.left;
       const right = left + frame.width;
@@ -187,7 +186,7 @@ export class MarkerLayout {
       if (isBlocked) continue;
 
       this.labelGrid.insert(marker, frame);
-      const alignment = ALIGNMENTS[LABEL_DIRECTIONS[side].x + 1];
+      const alignment = getLabelAlignment(side);
       marker.label = { rows: text.rows, frame, alignment, fontSize };
       return true;
     }

@@ -1,10 +1,9 @@
 import type { Coordinate } from '@/models/geo';
 import type { Language } from '@/models/language';
-import type { Camera, MapOverlay } from '@/models/map';
+import type { Camera, MapArea, MapOverlay } from '@/models/map';
 import type { Place } from '@/models/place';
 import type { ColorScheme, DisplayMode } from '@/models/settings';
 
-import type { MapArea } from './camera';
 import type { DetailLevel } from './detailLevels';
 import type { LevelFeatures, PoiFeature } from './mapData';
 import type { MarkerLayout } from './MarkerLayout';

@@ -1,20 +1,21 @@
 import type { MapScene } from '@/models/map';
+import { intersectsBounds } from '@/services/geo/bounds';
 import { getWorldSize } from '@/services/geo/mercator';
+import { getViewBounds } from '@/services/tiles/streetCamera';
 
-import { getViewBounds, intersectsBounds } from './camera';
 import { getDetailLevel } from './detailLevels';
+import {
+  getPinCategory,
+  addIntermediateStops,
+  addKeyStops,
+  addLocationDot,
+  addNearestStation,
+  addPin,
+} from './focusMarkers';
 import { getHighlight } from './highlight';
 import type { MapData } from './mapData';
 import { MARKER_MARGIN, MarkerLayout } from './MarkerLayout';
-import {
-  getPinCategory,
-  placeIntermediateStops,
-  placeKeyStops,
-  placeLocationDot,
-  placeNearestStation,
-  placePin,
-} from './placeFocusMarkers';
-import { placeNetworkMarkers } from './placeNetworkMarkers';
+import { addNetworkMarkers } from './networkMarkers';
 import {
   buildConnectorPolylines,
   buildHighlightPolylines,
@@ -40,7 +41,7 @@ function addTileLabelObstacles(data: MapData, { request, layout }: SceneContext)
 }
 
 /**
- * Returns everything that a street map view draws over its tiles. Markers are placed from the most
+ * Returns everything that a street map view draws over its tiles. Markers are added from the most
  * to the least important; a label that would cover a symbol or another label is left out.
  */
 export function buildMapScene(data: MapData, request: SceneRequest): MapScene {
@@ -52,16 +53,16 @@ export function buildMapScene(data: MapData, request: SceneRequest): MapScene {
   const highlight = getHighlight(overlay);
 
   addTileLabelObstacles(data, context);
-  if (userPosition) placeLocationDot(context, userPosition);
-  if (selectedPlace) placePin(context, selectedPlace, getPinCategory(selectedPlace));
-  if (overlay?.type === 'quiz') placePin(context, overlay.place, 'quiz');
-  if (highlight) placeKeyStops(context, highlight);
+  if (userPosition) addLocationDot(context, userPosition);
+  if (selectedPlace) addPin(context, selectedPlace, getPinCategory(selectedPlace));
+  if (overlay?.type === 'quiz') addPin(context, overlay.place, 'quiz');
+  if (highlight) addKeyStops(context, highlight);
   const needsWalk = !highlight && selectedPlace && selectedPlace.kind !== 'station';
-  const walkPaths = needsWalk ? placeNearestStation(context, selectedPlace) : [];
-  layout.placeLabels('strong');
+  const walkPaths = needsWalk ? addNearestStation(context, selectedPlace) : [];
+  layout.addLabels('strong');
 
-  if (highlight) placeIntermediateStops(context, highlight);
-  else placeNetworkMarkers(context);
+  if (highlight) addIntermediateStops(context, highlight);
+  else addNetworkMarkers(context);
 
   const hasLines = mode === 'street_metro';
   const isDimmed = highlight !== null || overlay?.type === 'category';

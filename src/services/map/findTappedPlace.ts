@@ -1,10 +1,10 @@
+import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { Coordinate } from '@/models/geo';
 import type { MapMarker } from '@/models/map';
 import type { Place } from '@/models/place';
 import { getWorldSize, projectCoordinate } from '@/services/geo/mercator';
 
-/** In points: half of a 44 pt target. */
-const TAP_RADIUS = 22;
+const TAP_RADIUS = MIN_TARGET_SIZE / 2;
 
 /** `x` and `y` are relative to the marker's coordinate. */
 function measureTapDistance({ symbolFrame, label }: MapMarker, x: number, y: number): number {

@@ -4,11 +4,10 @@ import type { MapOverlay } from '@/models/map';
 import type { Place } from '@/models/place';
 import type { RideLeg, Route } from '@/models/route';
 import type { Line, Track } from '@/models/transit';
-import { getLine } from '@/services/transit/lines';
+import { chainTracks } from '@/services/transit/chainTracks';
+import { getLine, listBranchEndIds } from '@/services/transit/lines';
 import { getStation, toStationPlace } from '@/services/transit/stations';
-import { listRideTracks, listTracks } from '@/services/transit/tracks';
-
-import { chainTracks } from './chainTracks';
+import { listLineTracks, listRideTracks } from '@/services/transit/tracks';
 
 export interface HighlightPath {
   key: string;
@@ -97,16 +96,12 @@ function buildRouteHighlight({ originPlace, destPlace, legs }: Route): Highlight
 }
 
 function buildLineHighlight(line: Line): Highlight {
-  const tracks = listTracks().filter((track) => track.lineId === line.id);
-  const terminusIds = listTerminusIds(line);
+  const tracks = listLineTracks(line.id);
+  const terminusIds = listBranchEndIds(line);
   return {
     paths: chainTracks(tracks).map((chain) => createTrackPath(line, chain)),
     stops: listStops(line, tracks, (id) => (terminusIds.includes(id) ? 'end' : 'intermediate')),
   };
-}
-
-export function listTerminusIds(line: Line): string[] {
-  return line.stationSequence.flatMap((branch) => [branch[0], branch[branch.length - 1]]);
 }
 
 const highlightsByOverlay = new WeakMap<MapOverlay, Highlight>();

@@ -1,6 +1,6 @@
 /** Wraps and measures map labels without a text engine, so that placement stays a pure function. */
 import { LABEL_HALO_WIDTH, LABEL_LINE_HEIGHT } from '@/constants/mapStyle';
-import type { Frame, Size } from '@/models/map';
+import type { Size } from '@/models/map';
 
 /** Advance widths of Inter SemiBold, rounded up to 0.04 em. */
 const CHARACTER_GROUPS: [widthEm: number, characters: string][] = [
@@ -92,30 +92,5 @@ export function measureLabel(text: string, fontSize: number): MeasuredLabel {
     rows: wrapped.rows,
     width: Math.ceil(wrapped.widthEm * fontSize + 2 * LABEL_HALO_WIDTH),
     height: Math.ceil(wrapped.rows.length * LABEL_LINE_HEIGHT * fontSize + 2 * LABEL_HALO_WIDTH),
-  };
-}
-
-/** The directions in which a label may sit from its symbol. A side is an index into this list. */
-export const LABEL_DIRECTIONS = [
-  { x: 1, y: 0 },
-  { x: -1, y: 0 },
-  { x: 0, y: 1 },
-  { x: 0, y: -1 },
-  { x: 1, y: -1 },
-  { x: 1, y: 1 },
-  { x: -1, y: -1 },
-  { x: -1, y: 1 },
-] as const;
-
-/** Returns the frame of a label that touches `symbolFrame` on `side`, or at that corner. */
-export function getLabelFrame(symbolFrame: Frame, { width, height }: Size, side: number): Frame {
-  const { x, y } = LABEL_DIRECTIONS[side];
-  // A round symbol leaves the corners of its frame empty.
-  const gap = x !== 0 && y !== 0 ? -LABEL_HALO_WIDTH : Math.abs(x);
-  return {
-    left: symbolFrame.left + ((x + 1) * symbolFrame.width + (x - 1) * width) / 2 + x * gap,
-    top: symbolFrame.top + ((y + 1) * symbolFrame.height + (y - 1) * height) / 2 + y * gap,
-    width,
-    height,
   };
 }

@@ -1,5 +1,6 @@
 import type { ColorScheme } from '@/models/settings';
 import type { Line } from '@/models/transit';
+import { formatColor, parseColor } from '@/utils/hexColor';
 
 /** Gives a contrast of 3:1 with the land of the dark tiles. */
 const MIN_DARK_LUMINANCE = 0.16;
@@ -12,14 +13,6 @@ function computeLuminance(channels: number[]): number {
     return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
   });
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function parseColor(colorHex: string): number[] {
-  return [1, 3, 5].map((index) => parseInt(colorHex.slice(index, index + 2), 16));
-}
-
-function formatColor(channels: number[]): string {
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
 }
 
 function lightenColor(colorHex: string): string {

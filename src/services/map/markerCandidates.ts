@@ -12,6 +12,7 @@ import { getLine } from '@/services/transit/lines';
 import { toStationPlace } from '@/services/transit/stations';
 
 import type { DetailLevel } from './detailLevels';
+import { createCenteredFrame } from './frames';
 import { getLineColor } from './lineColors';
 import type { PoiFeature, StationFeature } from './mapData';
 import type { MarkerCandidate } from './toMapMarker';
@@ -23,10 +24,6 @@ const DEFAULT_LABEL_SIDES = '20135746';
 const LOCATION_SIZE = 44;
 /** The `map` size of LineBadge. */
 const BADGE_HEIGHT = 16;
-
-function createCenteredFrame(width: number, height: number): Frame {
-  return { left: -width / 2, top: -height / 2, width, height };
-}
 
 export function createCandidate(
   { x, y }: WorldPoint,

@@ -1,13 +1,13 @@
 import { MAX_OFFLINE_ZOOM, MIN_ZOOM } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
-import type { Camera, MapOverlay } from '@/models/map';
+import type { Camera, MapArea, MapOverlay } from '@/models/map';
+import { computeBounds } from '@/services/geo/bounds';
 import { computeDistanceMeters } from '@/services/geo/distance';
 import { frameBounds } from '@/services/geo/framing';
 import { projectCoordinate } from '@/services/geo/mercator';
 import { listPois } from '@/services/pois/pois';
 import { unprojectCamera } from '@/services/tiles/streetCamera';
 
-import { computeBounds, type MapArea } from './camera';
 import { getHighlight } from './highlight';
 
 /** A category is framed on this many of its places, the nearest to the current view. */

@@ -1,10 +1,11 @@
 import { overlayColors } from '@/constants/mapStyle';
 import type { Coordinate } from '@/models/geo';
 import type { MapPolyline } from '@/models/map';
+import { intersectsBounds } from '@/services/geo/bounds';
 import { unprojectPoint } from '@/services/geo/mercator';
+import { getViewBounds } from '@/services/tiles/streetCamera';
 import { toStationPlace } from '@/services/transit/stations';
 
-import { getViewBounds, intersectsBounds } from './camera';
 import { getLineWidth } from './detailLevels';
 import type { HighlightPath } from './highlight';
 import { computeOutlineColor, getLineColor } from './lineColors';

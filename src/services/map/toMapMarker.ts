@@ -2,9 +2,10 @@ import type { Frame, MapMarker, MarkerLabel, MarkerSymbol } from '@/models/map';
 import type { Place } from '@/models/place';
 import type { ColorScheme } from '@/models/settings';
 import { unprojectPoint, type WorldPoint } from '@/services/geo/mercator';
+import { mergeFrames } from './frames';
 
 export interface MarkerCandidate extends WorldPoint {
-  /** Each id is placed at most once. */
+  /** A layout holds at most one marker per id. */
   id: string;
   symbol: MarkerSymbol;
   /** Relative to the candidate's position. */
@@ -30,14 +31,6 @@ const Z_INDEXES: Record<MarkerSymbol['type'], number> = {
 
 /** A key tells positions apart to about 0.3 m. */
 const KEY_UNITS_PER_WORLD = 1e8;
-
-function mergeFrames(first: Frame, second: Frame): Frame {
-  const left = Math.min(first.left, second.left);
-  const top = Math.min(first.top, second.top);
-  const right = Math.max(first.left + first.width, second.left + second.width);
-  const bottom = Math.max(first.top + first.height, second.top + second.height);
-  return { left, top, width: Math.ceil(right - left), height: Math.ceil(bottom - top) };
-}
 
 /** Covers everything that is drawn, because Android rasterizes a marker once per key. */
 function createMarkerKey(

@@ -1,14 +1,13 @@
 /** Cuts polylines into square cells of SVG paths, so that no drawing surface is ever large. */
 import type { Coordinate } from '@/models/geo';
 import type { MapPolyline } from '@/models/map';
-import { padBounds } from '@/services/geo/bounds';
+import { computeBounds, intersectsBounds, padBounds } from '@/services/geo/bounds';
 import {
   getWorldSize,
   projectCoordinate,
   type WorldBounds,
   type WorldPoint,
 } from '@/services/geo/mercator';
-import { computeBounds, intersectsBounds } from '@/services/map/camera';
 import type { TileAddress } from './tileArchive';
 import type { Viewport } from './viewportCamera';
 import { compareTiles, getTileBounds, listVisibleTiles } from './visibleTiles';

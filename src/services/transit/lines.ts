@@ -17,3 +17,8 @@ export function getLine(lineId: string): Line {
   if (line === undefined) throw new Error(`unknown line id "${lineId}"`);
   return line;
 }
+
+/** Returns both ends of each branch. An id can repeat. */
+export function listBranchEndIds(line: Line): string[] {
+  return line.stationSequence.flatMap((branch) => [branch[0], branch[branch.length - 1]]);
+}

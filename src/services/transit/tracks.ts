@@ -7,6 +7,19 @@ import { listPassedStationIds } from './edges';
 /** Returns one track per line and pair of adjacent stations. A line's tracks join exactly. */
 export const listTracks = createLazyGetter(() => require('@assets/data/tracks.json') as Track[]);
 
+export function listLineTracks(lineId: string): Track[] {
+  return listTracks().filter((track) => track.lineId === lineId);
+}
+
+export function reverseTrack(track: Track): Track {
+  return {
+    lineId: track.lineId,
+    fromStationId: track.toStationId,
+    toStationId: track.fromStationId,
+    coordinates: [...track.coordinates].reverse(),
+  };
+}
+
 function getDirectedTrack(lineTracks: Track[], fromStationId: string, toStationId: string): Track {
   const stationIds = [fromStationId, toStationId];
   const track = lineTracks.find(
@@ -16,8 +29,7 @@ function getDirectedTrack(lineTracks: Track[], fromStationId: string, toStationI
   if (track === undefined) {
     throw new Error(`no track joins station "${fromStationId}" to "${toStationId}"`);
   }
-  if (track.fromStationId === fromStationId) return track;
-  return { ...track, fromStationId, toStationId, coordinates: [...track.coordinates].reverse() };
+  return track.fromStationId === fromStationId ? track : reverseTrack(track);
 }
 
 /** Returns a ride's tracks in travel order and direction, through the stations an express skips. */
@@ -25,7 +37,7 @@ export function listRideTracks({
   lineId,
   stationIds,
 }: Pick<RideLeg, 'lineId' | 'stationIds'>): Track[] {
-  const lineTracks = listTracks().filter((track) => track.lineId === lineId);
+  const lineTracks = listLineTracks(lineId);
   const reachedIds = stationIds.flatMap((stationId, index) => [
     stationId,
     ...listPassedStationIds(lineId, stationId, stationIds[index + 1]),

@@ -1,17 +1,19 @@
-/** Places what the user asked to see: pins, a highlighted route or line, a category. */
+/** The markers of what the user asked to see: pins, a highlighted route or line, a category. */
 import type { Coordinate } from '@/models/geo';
 import type { PinCategory } from '@/models/map';
 import type { Place } from '@/models/place';
+import { containsPoint } from '@/services/geo/bounds';
 import {
   getWorldSize,
   projectCoordinate,
   unprojectPoint,
   type WorldPoint,
 } from '@/services/geo/mercator';
+import { computeDistance, interpolatePoint } from '@/services/geo/points';
 import { findPlacePoi } from '@/services/places/placeReference';
+import { getViewBounds } from '@/services/tiles/streetCamera';
 import { findNearestStation } from '@/services/transit/nearestStation';
 
-import { containsPoint, getViewBounds } from './camera';
 import {
   createWalkPath,
   type Highlight,
@@ -53,22 +55,22 @@ export function getPinCategory(place: Place): PinCategory {
   return findPlacePoi(place)?.category ?? 'address';
 }
 
-export function placeLocationDot({ layout, request }: SceneContext, position: Coordinate): void {
-  layout.forceSymbol(createLocationCandidate(position));
+export function addLocationDot({ layout, request }: SceneContext, position: Coordinate): void {
+  layout.addSymbol(createLocationCandidate(position));
   layout.addObstacle(getViewBounds({ ...request.camera, center: position }, LOCATION_DOT_SIZE, 0));
 }
 
 /** The pin replaces the place's own symbol. */
-export function placePin(context: SceneContext, place: Place, category: PinCategory): void {
+export function addPin(context: SceneContext, place: Place, category: PinCategory): void {
   const point = findStationFeature(context, place.refId) ?? projectCoordinate(place);
-  context.layout.forceSymbol(createPinCandidate(point, place, category));
+  context.layout.addSymbol(createPinCandidate(point, place, category));
 }
 
 /** Marks the station nearest to `place`, and returns the walk to it. */
-export function placeNearestStation(context: SceneContext, place: Place): HighlightPath[] {
+export function addNearestStation(context: SceneContext, place: Place): HighlightPath[] {
   const feature = findStationFeature(context, findNearestStation(place).station.id);
   if (!feature) return [];
-  context.layout.forceSymbol(createStationCandidate(feature, context.request, context.level));
+  context.layout.addSymbol(createStationCandidate(feature, context.request, context.level));
   const walk = createWalkPath(place, unprojectPoint(feature));
   addPathObstacle(context, walk);
   return [walk];
@@ -101,11 +103,10 @@ function sampleVisiblePoints({ request }: SceneContext, path: HighlightPath): Wo
   for (let index = 1; index < points.length; index++) {
     const from = points[index - 1];
     const to = points[index];
-    const length = Math.hypot(to.x - from.x, to.y - from.y);
+    const length = computeDistance(from, to);
     const isNearView = containsPoint(bounds, from, length);
     for (; isNearView && offset < length; offset += spacing) {
-      const ratio = offset / length;
-      const sample = { x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio };
+      const sample = interpolatePoint(from, to, offset / length);
       if (containsPoint(bounds, sample)) samples.push(sample);
     }
     offset = Math.max(0, offset - length);
@@ -119,8 +120,8 @@ function addPathObstacle(context: SceneContext, path: HighlightPath): void {
   }
 }
 
-/** Places the symbols of a highlight's ends and transfers, and steers labels off its paths. */
-export function placeKeyStops(context: SceneContext, { paths, stops }: Highlight): void {
+/** Adds the symbols of a highlight's ends and transfers, and its paths as obstacles to labels. */
+export function addKeyStops(context: SceneContext, { paths, stops }: Highlight): void {
   const { layout, request } = context;
   for (const path of paths) addPathObstacle(context, path);
   const route = request.overlay?.type === 'route' ? request.overlay.route : null;
@@ -128,49 +129,47 @@ export function placeKeyStops(context: SceneContext, { paths, stops }: Highlight
     const { destPlace } = route;
     const lastStop = stops.find(({ place }) => place.refId === destPlace.refId);
     const point = projectCoordinate(lastStop?.coordinate ?? destPlace);
-    layout.forceSymbol(createPinCandidate(point, destPlace, 'destination'));
+    layout.addSymbol(createPinCandidate(point, destPlace, 'destination'));
   }
   for (const stop of stops) {
-    if (stop.role === 'transfer') layout.forceSymbol(createStopCandidate(context, stop));
+    if (stop.role === 'transfer') layout.addSymbol(createStopCandidate(context, stop));
   }
   for (const stop of stops) {
-    if (stop.role === 'end') layout.forceSymbol(createStopCandidate(context, stop));
+    if (stop.role === 'end') layout.addSymbol(createStopCandidate(context, stop));
   }
   if (route) {
     const { originPlace } = route;
     const point = projectCoordinate(originPlace);
-    layout.placeSymbol(createCandidate(point, originPlace, { type: 'origin' }, END_SIZE), 0);
+    layout.tryAddSymbol(createCandidate(point, originPlace, { type: 'origin' }, END_SIZE), 0);
   }
 }
 
-function placePathBadges(context: SceneContext, paths: HighlightPath[]): void {
+function addPathBadges(context: SceneContext, paths: HighlightPath[]): void {
   const { layout } = context;
   paths.forEach((path, pathIndex) => {
     const { line } = path;
     const points = sampleVisiblePoints(context, path);
     if (!line || points.length === 0) return;
-    BADGE_POSITIONS.some((fraction) => {
+    for (const fraction of BADGE_POSITIONS) {
       const point = points[Math.floor(fraction * points.length)];
-      return layout.placeSymbol(
-        createBadgeCandidate(point, line, pathIndex, context.request.fontScale),
-        0,
-      );
-    });
+      const badge = createBadgeCandidate(point, line, pathIndex, context.request.fontScale);
+      if (layout.tryAddSymbol(badge, 0)) break;
+    }
   });
 }
 
-/** Places a highlight's line badges, and the stops in between that still have room. */
-export function placeIntermediateStops(context: SceneContext, { paths, stops }: Highlight): void {
+/** Adds a highlight's line badges, and the stops in between that still have room. */
+export function addIntermediateStops(context: SceneContext, { paths, stops }: Highlight): void {
   const { layout, level, request } = context;
   const bounds = getViewBounds(request.camera, request.size, MARKER_MARGIN);
   // Where the level thins the stations out, the stops would leave no room for a badge.
   const areBadgesFirst = level.stationSpacing > 0;
-  if (areBadgesFirst) placePathBadges(context, paths);
+  if (areBadgesFirst) addPathBadges(context, paths);
   stops
     .filter(({ role }) => role === 'intermediate')
     .map((stop) => createStopCandidate(context, stop))
     .filter((candidate) => containsPoint(bounds, candidate))
-    .forEach((candidate) => layout.placeSymbol(candidate, 1));
-  if (!areBadgesFirst) placePathBadges(context, paths);
-  layout.placeLabels();
+    .forEach((candidate) => layout.tryAddSymbol(candidate, 1));
+  if (!areBadgesFirst) addPathBadges(context, paths);
+  layout.addLabels();
 }

@@ -1,13 +1,5 @@
 import type { Track } from '@/models/transit';
-
-function reverseTrack(track: Track): Track {
-  return {
-    lineId: track.lineId,
-    fromStationId: track.toStationId,
-    toStationId: track.fromStationId,
-    coordinates: [...track.coordinates].reverse(),
-  };
-}
+import { reverseTrack } from './tracks';
 
 /**
  * Joins the tracks of one line end to end. Each track is in exactly one chain, oriented along it.

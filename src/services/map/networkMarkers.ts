@@ -1,15 +1,16 @@
 /** Fills the map with stations, points of interest, saved addresses and line badges. */
+import { containsPoint, intersectsBounds } from '@/services/geo/bounds';
 import {
   getWorldSize,
   projectCoordinate,
   type WorldBounds,
   type WorldPoint,
 } from '@/services/geo/mercator';
+import { getViewBounds } from '@/services/tiles/streetCamera';
 import { getStation } from '@/services/transit/stations';
 
-import { containsPoint, getViewBounds, intersectsBounds } from './camera';
 import type { DetailLevel } from './detailLevels';
-import { LABEL_DIRECTIONS } from './labelText';
+import { LABEL_DIRECTIONS } from './frames';
 import type { PoiFeature, StationFeature } from './mapData';
 import {
   createBadgeCandidate,
@@ -23,7 +24,7 @@ import type { SceneContext } from './SceneRequest';
 
 /** From this zoom the view is of the city, not of the region. */
 const CITY_ZOOM = 12;
-/** From this zoom, every station keeps its symbol: nothing else is placed before them. */
+/** From this zoom, every station keeps its symbol: nothing else is added before them. */
 const ALL_STATIONS_ZOOM = 14;
 /** Below ALL_STATIONS_ZOOM, a Paris station with this many lines is named before all else. */
 const MIN_HUB_LINE_COUNT = 4;
@@ -51,7 +52,7 @@ function isInCityCenter({ poi }: PoiFeature): boolean {
   return getStation(poi.nearestStationId).isCityCenter;
 }
 
-function placeStations({ layout, request, level }: SceneContext, stations: StationFeature[]): void {
+function addStations({ layout, request, level }: SceneContext, stations: StationFeature[]): void {
   const { stationSpacing, stopSize } = level;
   // Where stations are thinned out, a symbol without a name says nothing, except on a line.
   const needsLabel = stationSpacing > 0 && (request.mode === 'street' || level.zoom < CITY_ZOOM);
@@ -61,12 +62,12 @@ function placeStations({ layout, request, level }: SceneContext, stations: Stati
     if (needsLabel && !isHub(stations[index])) {
       candidate.labelSides = candidate.labelSides.slice(0, OPTIONAL_STATION_SIDE_COUNT);
     }
-    const isPlaced = needsLabel
-      ? layout.placeLabeledSymbol(candidate, stationSpacing)
-      : layout.placeSymbol(candidate, stationSpacing);
-    if (!isPlaced || request.mode === 'street') continue;
+    const isAdded = needsLabel
+      ? layout.tryAddLabeledSymbol(candidate, stationSpacing)
+      : layout.tryAddSymbol(candidate, stationSpacing);
+    if (!isAdded || request.mode === 'street') continue;
     stations[index].platformDots?.forEach((dot, dotIndex) =>
-      layout.placeSymbol(
+      layout.tryAddSymbol(
         createPlatformCandidate(candidate, dot, dotIndex, stopSize),
         stationSpacing,
       ),
@@ -75,33 +76,31 @@ function placeStations({ layout, request, level }: SceneContext, stations: Stati
 }
 
 /** Tries the landmark's own position, then those around it, since a station often stands there. */
-function placeLandmark({ layout, request, level }: SceneContext, feature: PoiFeature): void {
+function addLandmark({ layout, request, level }: SceneContext, feature: PoiFeature): void {
   const candidate = createPoiCandidate(feature, request.language, LANDMARK_SIZE);
   const displacement =
     level.zoom === CITY_ZOOM && isInCityCenter(feature) ? LANDMARK_SIZE / 2 : LANDMARK_SIZE;
   const distance = displacement / getWorldSize(request.camera.zoom);
-  LANDMARK_DIRECTIONS.some((direction) => {
+  for (const direction of LANDMARK_DIRECTIONS) {
     candidate.x = feature.x + direction.x * distance;
     candidate.y = feature.y + direction.y * distance;
-    return (
-      !layout.hasObstacleNear(candidate, OBSTACLE_CLEARANCE) &&
-      layout.placeLabeledSymbol(candidate, 0, 1)
-    );
-  });
+    if (layout.hasObstacleNear(candidate, OBSTACLE_CLEARANCE)) continue;
+    if (layout.tryAddLabeledSymbol(candidate, 0, 1)) return;
+  }
 }
 
-function placeSavedAddresses({ layout, request }: SceneContext, bounds: WorldBounds): void {
+function addSavedAddresses({ layout, request }: SceneContext, bounds: WorldBounds): void {
   request.favorites
     .filter((place) => place.kind === 'address' && containsPoint(bounds, projectCoordinate(place)))
     .slice(0, MAX_FAVORITE_COUNT)
     .forEach((place) => {
       const point = projectCoordinate(place);
-      layout.placeSymbol(createCandidate(point, place, { type: 'favorite' }, LANDMARK_SIZE), 0);
+      layout.tryAddSymbol(createCandidate(point, place, { type: 'favorite' }, LANDMARK_SIZE), 0);
     });
 }
 
 /** One badge per line, at its first free position inside `bounds`. */
-function placeLineBadges(
+function addLineBadges(
   { layout, level, features, request }: SceneContext,
   bounds: WorldBounds,
 ): void {
@@ -112,7 +111,7 @@ function placeLineBadges(
       (point) =>
         containsPoint(bounds, point) &&
         !layout.hasObstacleNear(point, OBSTACLE_CLEARANCE) &&
-        layout.placeSymbol(createBadgeCandidate(point, line, 0, request.fontScale), BADGE_SPACING),
+        layout.tryAddSymbol(createBadgeCandidate(point, line, 0, request.fontScale), BADGE_SPACING),
     );
   }
 }
@@ -125,45 +124,41 @@ function isPoiShown(feature: PoiFeature, level: DetailLevel): boolean {
   return !repeatsStation || rank <= MAX_LANDMARK_RANK || level.zoom > ALL_STATIONS_ZOOM;
 }
 
-function placeFeatures(
-  context: SceneContext,
-  stations: StationFeature[],
-  pois: PoiFeature[],
-): void {
+function addFeatures(context: SceneContext, stations: StationFeature[], pois: PoiFeature[]): void {
   const { layout, level, request } = context;
   const { overlay, language } = request;
   const showsAllStations = level.zoom >= ALL_STATIONS_ZOOM;
   if (overlay?.type === 'category') {
     for (const feature of pois.filter(({ poi }) => poi.category === overlay.category)) {
-      layout.placeSymbol(
+      layout.tryAddSymbol(
         createPoiCandidate(feature, language, CATEGORY_POI_SIZE),
         -CATEGORY_POI_SIZE / 4,
       );
     }
-    layout.placeLabels();
-    if (showsAllStations) placeStations(context, stations);
-    layout.placeLabels();
+    layout.addLabels();
+    if (showsAllStations) addStations(context, stations);
+    layout.addLabels();
     return;
   }
 
   const shownPois = pois.filter((feature) => isPoiShown(feature, level));
-  placeStations(context, showsAllStations ? stations : stations.filter(isHub));
-  if (!showsAllStations) layout.placeLabels();
+  addStations(context, showsAllStations ? stations : stations.filter(isHub));
+  if (!showsAllStations) layout.addLabels();
   for (const feature of shownPois.filter(({ poi }) => poi.rank <= MAX_LANDMARK_RANK)) {
     if (level.zoom >= CITY_ZOOM && !isInCityCenter(feature)) {
       // Outside Paris a landmark has a single station, which its icon must not hide.
-      placeStations(
+      addStations(
         context,
         stations.filter(({ station }) => station.id === feature.poi.nearestStationId),
       );
     }
-    placeLandmark(context, feature);
+    addLandmark(context, feature);
   }
-  if (!showsAllStations) placeStations(context, stations);
-  layout.placeLabels();
+  if (!showsAllStations) addStations(context, stations);
+  layout.addLabels();
   for (const feature of shownPois) {
     if (layout.isFull) return;
-    layout.placeLabeledSymbol(createPoiCandidate(feature, language, POI_SIZE), POI_SPACING);
+    layout.tryAddLabeledSymbol(createPoiCandidate(feature, language, POI_SIZE), POI_SPACING);
   }
 }
 
@@ -186,7 +181,7 @@ function partitionPoints<Point extends WorldPoint>(
 }
 
 /** Fills the uncovered area first, so that the marker limit is reached out of sight. */
-export function placeNetworkMarkers(context: SceneContext): void {
+export function addNetworkMarkers(context: SceneContext): void {
   const { camera, size, insets, mode, overlay } = context.request;
   const worldSize = getWorldSize(camera.zoom);
   const getUncoveredBounds = (margin: number): WorldBounds => {
@@ -202,10 +197,10 @@ export function placeNetworkMarkers(context: SceneContext): void {
   const stations = partitionPoints(context.features.stations, innerBounds, outerBounds);
   const pois = partitionPoints(context.pois, innerBounds, outerBounds);
 
-  placeSavedAddresses(context, outerBounds);
-  placeFeatures(context, stations.inner, pois.inner);
+  addSavedAddresses(context, outerBounds);
+  addFeatures(context, stations.inner, pois.inner);
   if (mode === 'street_metro' && overlay?.type !== 'category') {
-    placeLineBadges(context, getUncoveredBounds(-POI_SIZE));
+    addLineBadges(context, getUncoveredBounds(-POI_SIZE));
   }
-  placeFeatures(context, stations.outer, pois.outer);
+  addFeatures(context, stations.outer, pois.outer);
 }
