@@ -2,6 +2,7 @@ import { parse } from 'csv-parse';
 import { createReadStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { createGunzip } from 'node:zlib';
 import { ZodError, type output, type ZodObject } from 'zod';
 
 type CsvRecord = Record<string, string>;
@@ -17,6 +18,10 @@ export interface CsvSource {
   /** The file name that errors report. */
   name: string;
   stream: Readable;
+}
+
+export function openGzipSource(filePath: string): CsvSource {
+  return { name: filePath, stream: createReadStream(filePath).compose(createGunzip()) };
 }
 
 function validateHeader(columnNames: string[], schema: ZodObject): string[] {

@@ -6,6 +6,14 @@ export function formatJsonRows(rows: readonly unknown[]): string {
   return `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`;
 }
 
+/** As `formatJsonRows`, for an object: one property per line. */
+export function formatJsonProperties(properties: object): string {
+  const lines = Object.entries(properties).map(
+    ([key, value]) => `${JSON.stringify(key)}:${JSON.stringify(value)}`,
+  );
+  return `{\n${lines.join(',\n')}\n}\n`;
+}
+
 /** Writes every file under a temporary name first, so a failed write keeps the previous output. */
 export function writeOutputFiles(
   outputDirectory: string,

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { formatJsonProperties } from '../common/writeOutputFiles';
 import { readStops } from '../gtfs/readStops';
 import { readCorrections } from '../network/readCorrections';
 import { buildAccessTable } from './buildAccessTable';
@@ -18,14 +19,6 @@ interface GuidanceSources {
   /** Contains the publisher's accessibility and boarding position tables, and the id map. */
   tablesDirectory: string;
   contentDirectory: string;
-}
-
-/** Serializes an object with one property per line, so that a data update has a readable diff. */
-function formatJsonProperties(properties: object): string {
-  const lines = Object.entries(properties).map(
-    ([key, value]) => `${JSON.stringify(key)}:${JSON.stringify(value)}`,
-  );
-  return `{\n${lines.join(',\n')}\n}\n`;
 }
 
 /** Returns the contents of the guidance files by name. Requires the built network. */

@@ -7,6 +7,7 @@ import { getServiceTime } from '@/services/guidance/serviceDay';
 import { listLines } from '@/services/transit/lines';
 import { findStation } from '@/services/transit/stations';
 
+import { textField } from '../common/contentFields';
 import { readJsonFile } from '../common/readJsonFile';
 
 /** A line's short name, read as its id. */
@@ -19,8 +20,6 @@ const lineField = z.string().transform((shortName, context) => {
 const stationIdField = z.string().refine((stationId) => findStation(stationId) !== undefined, {
   error: ({ input }) => `unknown station id "${input}"`,
 });
-
-const textField = z.string().trim().normalize().min(1);
 
 function isDateOfType(date: string, dayType: DayType): boolean {
   return getServiceTime(new Date(`${date}T12:00Z`)).dayType === dayType;

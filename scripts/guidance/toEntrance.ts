@@ -1,14 +1,11 @@
 import type { Entrance } from '@/models/guidance';
 
-import { roundToDecimals } from '../common/numbers';
 import type { FeedStop } from '../gtfs/readStops';
+import { roundCoordinate } from '../network/polyline';
 import { cleanName } from '../network/readCorrections';
 import type { GuidanceContent } from './readContent';
 
 type NameRules = GuidanceContent['entranceNames'];
-
-/** About one meter. */
-const COORDINATE_DECIMALS = 5;
 
 /** Spells out abbreviations, which visitors and screen readers do not know. */
 function formatEntranceName(feedName: string, { hiddenNames, abbreviations }: NameRules): string {
@@ -29,7 +26,6 @@ export function toEntrance(stop: FeedStop, stationId: string, nameRules: NameRul
     // The feed writes an absent number as an empty code or as 0.
     number: Number(stop.code) || null,
     name: formatEntranceName(cleanName(stop.name), nameRules),
-    lat: roundToDecimals(stop.lat, COORDINATE_DECIMALS),
-    lon: roundToDecimals(stop.lon, COORDINATE_DECIMALS),
+    ...roundCoordinate(stop),
   };
 }

@@ -53,10 +53,12 @@ export async function buildNetwork(options: NetworkBuildOptions): Promise<void> 
   writeOutputFiles(options.outputDirectory, contentsByFileName);
   console.error(`Wrote ${network.stations.length} stations, ${byteCount} bytes in all`);
 
-  const unplacedCount = network.stations.filter(({ id }) => !(id in diagramPositions)).length;
-  if (unplacedCount > 0) {
+  const missingPositionCount = network.stations.filter(
+    ({ id }) => !(id in diagramPositions),
+  ).length;
+  if (missingPositionCount > 0) {
     console.error(
-      `Warning: ${unplacedCount} stations are missing from ${positionsPath}. ` +
+      `Warning: ${missingPositionCount} stations are missing from ${positionsPath}. ` +
         'Run data:diagram, then data:network again.',
     );
   }

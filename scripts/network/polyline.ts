@@ -3,12 +3,10 @@ import simplify from 'simplify-js';
 
 import type { Coordinate } from '@/models/geo';
 import { computeDistanceMeters } from '@/services/geo/distance';
-import { projectCoordinate, unprojectPoint } from '@/services/geo/mercator';
+import { METERS_PER_WORLD_UNIT, projectCoordinate, unprojectPoint } from '@/services/geo/mercator';
+import { computeDistance, findNearestFraction, interpolatePoint } from '@/services/geo/points';
 
 import { roundToDecimals } from '../common/numbers';
-
-/** The width of the zoom 0 tile at the latitude of Paris. */
-const METERS_PER_WORLD_UNIT = 26_370_000;
 
 export interface PolylinePosition {
   coordinate: Coordinate;
@@ -21,16 +19,13 @@ export interface PolylinePosition {
 /** Returns the position of `polyline` nearest to `target`. */
 export function locateOnPolyline(polyline: Coordinate[], target: Coordinate): PolylinePosition {
   const points = polyline.map(projectCoordinate);
-  const { x, y } = projectCoordinate(target);
+  const targetPoint = projectCoordinate(target);
   let nearest = { point: points[0], pointIndex: 0, distance: Infinity };
   points.slice(1).forEach((end, startIndex) => {
     const start = points[startIndex];
-    const deltaX = end.x - start.x;
-    const deltaY = end.y - start.y;
-    const dotProduct = (x - start.x) * deltaX + (y - start.y) * deltaY;
-    const fraction = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (deltaX ** 2 + deltaY ** 2));
-    const point = { x: start.x + fraction * deltaX, y: start.y + fraction * deltaY };
-    const distance = Math.hypot(point.x - x, point.y - y);
+    const fraction = findNearestFraction([start, end], targetPoint);
+    const point = interpolatePoint(start, end, fraction);
+    const distance = computeDistance(targetPoint, point);
     if (distance < nearest.distance)
       nearest = { point, pointIndex: startIndex + fraction, distance };
   });

@@ -4,30 +4,31 @@ import { z } from 'zod';
 
 import { TRANSIT_MODES } from '@/models/transit';
 
+import { assertUnique } from '../common/assertUnique';
 import { readJsonFile } from '../common/readJsonFile';
 
-const textField = z
+const nameField = z
   .string()
   .overwrite((text) => cleanName(text))
   .regex(/^\P{C}+$/u, 'expected a text with no control character');
 
 const lineSchema = z.strictObject({
-  id: textField,
-  shortName: textField,
+  id: nameField,
+  shortName: nameField,
   mode: z.enum(TRANSIT_MODES),
   /** The station where the feed splits a trip although riders stay on board. */
-  loopTerminusId: textField.optional(),
+  loopTerminusId: nameField.optional(),
   /** False when a stop of this line alone must never be a place's nearest station. */
   hasAccessStations: z.boolean().default(true),
 });
 
 const stationNameSchema = z.strictObject({
-  id: textField,
-  name: textField,
-  aliases: z.array(textField).default([]),
+  id: nameField,
+  name: nameField,
+  aliases: z.array(nameField).default([]),
 });
 
-const localitySchema = z.strictObject({ id: textField, locality: textField });
+const localitySchema = z.strictObject({ id: nameField, locality: nameField });
 
 export type LineDefinition = z.output<typeof lineSchema>;
 
@@ -47,8 +48,7 @@ export function cleanName(name: string): string {
 function readRows<Row extends { id: string }>(filePath: string, schema: z.ZodType<Row>): Row[] {
   const rows = readJsonFile(filePath, z.array(schema));
   const ids = rows.map((row) => row.id);
-  const duplicateId = ids.find((id, index) => ids.indexOf(id) !== index);
-  if (duplicateId !== undefined) throw new Error(`${filePath}: duplicate id "${duplicateId}"`);
+  assertUnique(ids, `${filePath}: id`);
   return rows;
 }
 

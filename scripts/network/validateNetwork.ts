@@ -1,4 +1,5 @@
 import type { Station } from '@/models/transit';
+import { findMinimum } from '@/utils/findMinimum';
 
 import type { CompiledNetwork } from './compileNetwork';
 import type { Corrections } from './readCorrections';
@@ -25,9 +26,7 @@ function listDisconnectedStations({ stations, lines, transfers }: CompiledNetwor
   const linkPairs = transfers.map((link): StationPair => [link.stationId, link.toStationId]);
   const pairs = [...ridePairs, ...linkPairs];
   const reversedPairs = pairs.map(([fromId, toId]): StationPair => [toId, fromId]);
-  const hub = stations.reduce((busiest, station) =>
-    station.dailyDepartureCount > busiest.dailyDepartureCount ? station : busiest,
-  );
+  const hub = findMinimum(stations, (station) => -station.dailyDepartureCount);
   const idsFromHub = findReachableIds(hub.id, pairs);
   const idsToHub = findReachableIds(hub.id, reversedPairs);
   return stations.filter(({ id }) => !idsFromHub.has(id) || !idsToHub.has(id));

@@ -1,13 +1,12 @@
-import { createReadStream, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { createGunzip } from 'node:zlib';
 import { z } from 'zod';
 
 import type { Coordinate } from '@/models/geo';
 import { unprojectPoint } from '@/services/geo/mercator';
 import { listStations } from '@/services/transit/stations';
 
-import { readCsvFile, streamCsvRows } from '../common/readCsvFile';
+import { openGzipSource, readCsvFile, streamCsvRows } from '../common/readCsvFile';
 import { latitudeField, longitudeField } from '../gtfs/fields';
 import { readMbtiles } from '../tiles/readMbtiles';
 import { DETAIL_ZOOM, readZoomFeatures } from '../tiles/VectorSource';
@@ -50,10 +49,10 @@ function readBasemap(basemapPath: string): SourceRecord[] {
     );
 }
 
-async function readAddresses(addressesPath: string): Promise<SourceRecord[]> {
+async function readStreetNames(addressesPath: string): Promise<SourceRecord[]> {
   const records: SourceRecord[] = [];
   await streamCsvRows(
-    { name: addressesPath, stream: createReadStream(addressesPath).compose(createGunzip()) },
+    openGzipSource(addressesPath),
     z.object({ nom_voie: z.string(), ...coordinateColumns }),
     ({ nom_voie: name, lat, lon }) => records.push({ source: 'addresses', name, lat, lon }),
     { delimiter: ';' },
@@ -66,7 +65,7 @@ export async function readSourceRecords(paths: SourcePaths): Promise<SourceRecor
   return [
     await readPoiLists(paths.poiDirectory),
     readBasemap(paths.basemapPath),
-    await readAddresses(paths.addressesPath),
+    await readStreetNames(paths.addressesPath),
     listStations().map(({ name, lat, lon }) => ({ source: 'stations', name, lat, lon })),
   ].flat();
 }

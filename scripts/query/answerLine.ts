@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Coordinate } from '@/models/geo';
 import type { Place, PlaceKind } from '@/models/place';
 import type { RouteOption, RouteRestrictions } from '@/models/route';
+import { toPositionPlace } from '@/services/places/positionPlace';
 import { planRoutes } from '@/services/routing/planRoutes';
 import { searchPlaces } from '@/services/search/searchPlaces';
 import { searchStreets } from '@/services/streets/searchStreets';
@@ -42,8 +43,7 @@ const searchRequestSchema = z.object({ query: z.string() });
 
 function toPlace(endpoint: string | Coordinate): Place {
   if (typeof endpoint === 'string') return toStationPlace(getStation(endpoint));
-  const label = `${endpoint.lat}, ${endpoint.lon}`;
-  return { kind: 'position', refId: null, label, addressText: null, ...endpoint };
+  return toPositionPlace(`${endpoint.lat}, ${endpoint.lon}`, endpoint);
 }
 
 function answerRouteRequest(request: z.output<typeof routeRequestSchema>): Answer {

@@ -1,12 +1,10 @@
-import { createReadStream } from 'node:fs';
-import { createGunzip } from 'node:zlib';
 import { z } from 'zod';
 
 import { parseHouseNumber } from '@/services/streets/houseNumber';
 import type { StreetAddress } from '@/services/streets/locateAddress';
 import { PARIS_POSTCODE } from '@/services/streets/parseStreetQuery';
 
-import { streamCsvRows } from '../common/readCsvFile';
+import { openGzipSource, streamCsvRows } from '../common/readCsvFile';
 
 export interface SourceAddress extends StreetAddress {
   streetName: string;
@@ -28,7 +26,7 @@ const STREET_CODE = /^\d|\/\d/;
 export async function readAddresses(filePath: string): Promise<SourceAddress[]> {
   const addresses: SourceAddress[] = [];
   await streamCsvRows(
-    { name: filePath, stream: createReadStream(filePath).compose(createGunzip()) },
+    openGzipSource(filePath),
     rowSchema,
     ({ numero, rep, nom_voie: streetName, code_postal: postcode, lat, lon }) => {
       const houseNumber = parseHouseNumber(numero + rep);

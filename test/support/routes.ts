@@ -1,6 +1,7 @@
 import type { Coordinate } from '@/models/geo';
 import type { Place } from '@/models/place';
 import type { RideLeg, Route, RouteOption, RoutePlan } from '@/models/route';
+import { toPositionPlace } from '@/services/places/positionPlace';
 import { buildRideLeg } from '@/services/routing/buildRideLeg';
 import { planRoutes } from '@/services/routing/planRoutes';
 import { getLine } from '@/services/transit/lines';
@@ -20,8 +21,8 @@ function toPlace(endpoint: Endpoint): Place {
   return typeof endpoint === 'string' ? getStationPlace(endpoint) : endpoint;
 }
 
-export function createPositionPlace({ lat, lon }: Coordinate): Place {
-  return { kind: 'position', refId: null, label: 'Position', addressText: null, lat, lon };
+export function createPositionPlace(coordinate: Coordinate): Place {
+  return toPositionPlace('Position', coordinate);
 }
 
 export function planTrip(

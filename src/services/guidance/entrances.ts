@@ -2,6 +2,7 @@ import type { Coordinate } from '@/models/geo';
 import type { Entrance } from '@/models/guidance';
 import type { RideLeg } from '@/models/route';
 import { computeDistanceMeters } from '@/services/geo/distance';
+import { findMinimum } from '@/utils/findMinimum';
 
 import { getStationLayout } from './guidanceData';
 import { findArrivalPlatform, findDeparturePlatform } from './platforms';
@@ -21,17 +22,15 @@ function isSigned({ number, name }: Entrance): boolean {
 }
 
 /** Returns null when the nearest entrance has neither a number nor a name to tell the rider. */
-function findNearestOf(
+function selectNearestEntrance(
   stationId: string,
   entranceIndexes: number[],
   target: Coordinate,
 ): Entrance | null {
-  const [nearest] = entranceIndexes
-    .map((index) => getStationLayout(stationId).entrances[index])
-    .sort(
-      (left, right) => computeDistanceMeters(left, target) - computeDistanceMeters(right, target),
-    );
-  return nearest && isSigned(nearest) ? nearest : null;
+  if (entranceIndexes.length === 0) return null;
+  const entrances = entranceIndexes.map((index) => getStationLayout(stationId).entrances[index]);
+  const nearest = findMinimum(entrances, (entrance) => computeDistanceMeters(entrance, target));
+  return isSigned(nearest) ? nearest : null;
 }
 
 /** Considers the ways in to the platform of `ride`, or to any platform of a linked station. */
@@ -45,7 +44,7 @@ export function findNearestEntrance(
       ? [findDeparturePlatform(ride)]
       : getStationLayout(stationId).departures;
   const entranceIndexes = platforms.flatMap((platform) => platform?.entranceIndexes ?? []);
-  return findNearestOf(stationId, entranceIndexes, origin);
+  return selectNearestEntrance(stationId, entranceIndexes, origin);
 }
 
 /** Considers the ways out from the platform of `ride`, or from any platform of a linked station. */
@@ -59,7 +58,7 @@ export function findNearestExit(
       ? [findArrivalPlatform(ride)]
       : getStationLayout(stationId).arrivals;
   const exitIndexes = platforms.flatMap((platform) => platform?.exitIndexes ?? []);
-  return findNearestOf(stationId, exitIndexes, destination);
+  return selectNearestEntrance(stationId, exitIndexes, destination);
 }
 
 /** Returns the signed exits of a station by number, the unnumbered ones last. */

@@ -7,7 +7,9 @@ import { createLazyGetter } from '@/utils/createLazyGetter';
 const SUGGESTION_COUNT = 20;
 
 export const listStationsByTraffic = createLazyGetter(() =>
-  [...listStations()].sort((a, b) => b.dailyDepartureCount - a.dailyDepartureCount),
+  [...listStations()].sort(
+    (first, second) => second.dailyDepartureCount - first.dailyDepartureCount,
+  ),
 );
 
 export function listBusiestStations(isCityCenterOnly: boolean): Place[] {

@@ -4,6 +4,7 @@ import { listPois } from '@/services/pois/pois';
 import { listStations } from '@/services/transit/stations';
 import { runInSlices, yieldToEventLoop } from '@/utils/runInSlices';
 
+import { findMatches } from './findMatches';
 import { groupMatches, type ResultGroup } from './groupMatches';
 import { matchLine } from './matchLine';
 import {
@@ -16,7 +17,6 @@ import {
 } from './placeEntries';
 import type { ScoredValue } from './scoreName';
 import { createSearchIndex, type SearchIndex } from './searchIndex';
-import { searchIndexes } from './searchIndexes';
 
 export const SEARCH_FILTERS = ['all', 'station', 'poi', 'address'] as const;
 
@@ -72,8 +72,8 @@ function* generateIndexes(userPlaces: UserPlaces): Generator<PlaceIndex> {
 
 function listMatches(query: string, userPlaces: UserPlaces): ScoredValue<SearchablePlace>[] {
   const lineMatches = matchLine(query);
-  if (lineMatches.length === 0) return searchIndexes([...generateIndexes(userPlaces)], query);
-  return [...lineMatches, ...searchIndexes([...generateUserIndexes(userPlaces)], query)];
+  if (lineMatches.length === 0) return findMatches([...generateIndexes(userPlaces)], query);
+  return [...lineMatches, ...findMatches([...generateUserIndexes(userPlaces)], query)];
 }
 
 /** Builds the indexes in slices under a frame each. Otherwise the first search builds them. */

@@ -24,10 +24,10 @@ function buildBody(features: unknown[]) {
 let server: Server;
 let client: AddressSearch;
 let requestParameters: Record<string, string>[];
-let respond: (response: ServerResponse) => void;
+let sendResponse: (response: ServerResponse) => void;
 
 function setResponse(status: number, body: string) {
-  respond = (response) => response.writeHead(status).end(body);
+  sendResponse = (response) => response.writeHead(status).end(body);
 }
 
 async function stopServer() {
@@ -41,7 +41,7 @@ beforeEach(async () => {
   server = createServer((request, response) => {
     const { searchParams } = new URL(request.url ?? '', 'http://127.0.0.1');
     requestParameters.push(Object.fromEntries(searchParams));
-    respond(response);
+    sendResponse(response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   client = createBanAddressSearch(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
@@ -126,26 +126,26 @@ describe('the outcome', () => {
   });
 
   it('is unavailable when the server never replies', async () => {
-    respond = () => {};
+    sendResponse = () => {};
     const outcome = await requestAddresses(client, 'lepic', { timeoutMs: 100 });
     expect(outcome).toEqual({ status: 'unavailable' });
   });
 
   it('is unavailable when the body stalls', async () => {
-    respond = (response) => response.writeHead(200).write('{"features":');
+    sendResponse = (response) => response.writeHead(200).write('{"features":');
     const outcome = await requestAddresses(client, 'lepic', { timeoutMs: 100 });
     expect(outcome).toEqual({ status: 'unavailable' });
   });
 
   it('is offline when the connection drops before a response', async () => {
-    respond = (response) => response.destroy();
+    sendResponse = (response) => response.destroy();
     expect(await requestAddresses(client, 'lepic')).toEqual({ status: 'offline' });
   });
 });
 
 it('closes the connection of a cancelled request', async () => {
   const controller = new AbortController();
-  const pendingResponse = new Promise<ServerResponse>((resolve) => (respond = resolve));
+  const pendingResponse = new Promise<ServerResponse>((resolve) => (sendResponse = resolve));
   void requestAddresses(client, 'lepic', { signal: controller.signal, timeoutMs: 600_000 });
   const response = await pendingResponse;
 

@@ -158,7 +158,7 @@ test('an accessible route from CDG to Châtelet - Les Halles is direct, with sta
   const route = findBestRoute('CDG Terminal 2', 'Châtelet - Les Halles', {
     isAccessibleOnly: true,
   });
-  expect(buildRouteGuidance(route, new Date(THURSDAY_NOON))).toMatchObject([
+  expect(buildRouteGuidance(route, new Date(`${THURSDAY_NOON}+01:00`))).toMatchObject([
     { boardingAccess: 'booking', alightingAccess: 'staff_help' },
   ]);
 });

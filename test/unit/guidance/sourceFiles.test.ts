@@ -1,13 +1,12 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { CONTENT_DIRECTORY } from '../../../scripts/common/paths';
 import { readGuidanceContent } from '../../../scripts/guidance/readContent';
 import { readStationAccess } from '../../../scripts/guidance/readStationAccess';
+import { setUpTemporaryDirectory } from '../../support/temporaryDirectory';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'guidance-'));
-afterAll(() => rmSync(directory, { recursive: true }));
+const resolveTemporaryPath = setUpTemporaryDirectory();
 
 test.each([
   ['fares.json', '"T3a"', '"T33"', /fares\.json.*unknown line "T33"/s],
@@ -16,15 +15,15 @@ test.each([
   ['serviceDays.json', '2026-12-10', '2026-12-11', /must fall on its day type/],
   ['serviceDays.json', '2026-12-10', '10/12/2026', /Invalid ISO date.*dates\.weekday/s],
 ])('%s with %s changed to %s is rejected', (fileName, validText, invalidText, expectedError) => {
-  cpSync(path.join(CONTENT_DIRECTORY, 'guidance'), directory, { recursive: true });
-  const filePath = path.join(directory, fileName);
+  cpSync(path.join(CONTENT_DIRECTORY, 'guidance'), resolveTemporaryPath(), { recursive: true });
+  const filePath = resolveTemporaryPath(fileName);
   writeFileSync(filePath, readFileSync(filePath, 'utf8').replace(validText, invalidText));
-  expect(() => readGuidanceContent(directory)).toThrow(expectedError);
+  expect(() => readGuidanceContent(resolveTemporaryPath())).toThrow(expectedError);
 });
 
 describe('an accessibility comment', () => {
   async function readComment(comment: string) {
-    const filePath = path.join(directory, 'access.csv');
+    const filePath = resolveTemporaryPath('access.csv');
     writeFileSync(
       filePath,
       `stop_point_id;accessibility_level_id;commentaire\nstop_point:S;3;${comment}`,

@@ -47,9 +47,9 @@ describe('any view', () => {
     })
     .map(createSceneRequest);
 
-  function assertForAnyView(check: (markers: MapMarker[], request: SceneRequest) => void) {
+  function assertForAnyView(assertMarkers: (markers: MapMarker[], request: SceneRequest) => void) {
     const property = fc.property(requestArbitrary, (request) =>
-      check(buildMapScene(bundledMapData, request).markers, request),
+      assertMarkers(buildMapScene(bundledMapData, request).markers, request),
     );
     fc.assert(property, { seed: 1, numRuns: 150 });
   }
@@ -127,10 +127,13 @@ describe('stations and lines', () => {
     expect(new Set(colors)).toEqual(new Set(listLines().map(({ colorHex }) => colorHex)));
   });
 
-  test('an interchange has its own dot, and a plain stop takes the color of its line', () => {
+  test('an interchange has its own dot', () => {
     const scene = buildScene(getStationPlace('Bastille'));
-
     expect(findMarker(scene, 'Bastille').symbol).toEqual({ type: 'interchange' });
+  });
+
+  test('a plain stop takes the color of its line', () => {
+    const scene = buildScene(getStationPlace('Bastille'));
     expect(findMarker(scene, 'Chemin Vert').symbol).toEqual({
       type: 'stop',
       color: getLineByName('8').colorHex,

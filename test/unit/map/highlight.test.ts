@@ -41,11 +41,12 @@ describe('a route', () => {
     expect(listUndimmedLineColors(buildRouteScene('Abbesses', 'Bastille'))).toEqual(expectedColors);
   });
 
-  test('marks its transfer and its destination', () => {
+  test.each([
+    ['transfer', 'Concorde'],
+    ['pin', 'Bastille'],
+  ])('has its %s symbol at %s', (symbolType, expectedLabel) => {
     const scene = buildRouteScene('Abbesses', 'Bastille');
-
-    expect(listPlaceLabels(scene, 'transfer')).toEqual(['Concorde']);
-    expect(listPlaceLabels(scene, 'pin')).toEqual(['Bastille']);
+    expect(listPlaceLabels(scene, symbolType)).toEqual([expectedLabel]);
   });
 
   test('has a dotted walk at each end that is not a station', () => {

@@ -11,8 +11,11 @@ import { getStationByName } from '../../support/network';
 
 const pois = listPois();
 
-test('at least 250 points of interest cover every category', () => {
+test('there are at least 250 points of interest', () => {
   expect(pois.length).toBeGreaterThanOrEqual(250);
+});
+
+test('every category has a point of interest', () => {
   expect(new Set(pois.map((poi) => poi.category))).toEqual(new Set(POI_CATEGORIES));
 });
 
@@ -73,15 +76,17 @@ test.each([
 describe.each(LANGUAGES)('in language %s', (language) => {
   const texts = pois.map((poi) => getPoiText(poi, language));
   const descriptions = texts.map((text) => text.description);
+  const sentencesByPoi = descriptions.map((text) => text.split(/(?<!\b[A-Z])\. /));
 
   test('names are unique', () => {
     expect(new Set(texts.map((text) => text.name)).size).toBe(pois.length);
   });
 
-  test('descriptions have one or two sentences, and share none', () => {
-    const sentencesByPoi = descriptions.map((text) => text.split(/(?<!\b[A-Z])\. /));
-
+  test('descriptions have one or two sentences', () => {
     expect(sentencesByPoi.filter((sentences) => sentences.length > 2)).toEqual([]);
+  });
+
+  test('descriptions share no sentence', () => {
     expect(new Set(sentencesByPoi.flat()).size).toBe(sentencesByPoi.flat().length);
   });
 

@@ -1,15 +1,16 @@
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import rankedIds from '../../../content/pois/ranking.json';
 import stadiums from '../../../content/pois/stadium.json';
 import { CONTENT_DIRECTORY } from '../../../scripts/common/paths';
 import { readPoiEntries } from '../../../scripts/pois/readPoiEntries';
+import { setUpTemporaryDirectory } from '../../support/temporaryDirectory';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'pois-'));
+const resolveTemporaryPath = setUpTemporaryDirectory();
 
-beforeEach(() => cpSync(path.join(CONTENT_DIRECTORY, 'pois'), directory, { recursive: true }));
-afterAll(() => rmSync(directory, { recursive: true }));
+beforeEach(() =>
+  cpSync(path.join(CONTENT_DIRECTORY, 'pois'), resolveTemporaryPath(), { recursive: true }),
+);
 
 test.each([
   ['an unranked id', 'ranking.json', rankedIds.slice(1), 'id "eiffel-tower" is missing'],
@@ -23,7 +24,7 @@ test.each([
     /stadium\.json.*\[0\]\.position\.lat/s,
   ],
 ])('rejects %s in %s', (_description, fileName, contents, expectedMessage) => {
-  writeFileSync(path.join(directory, fileName), JSON.stringify(contents));
+  writeFileSync(resolveTemporaryPath(fileName), JSON.stringify(contents));
 
-  expect(() => readPoiEntries(directory)).toThrow(expectedMessage);
+  expect(() => readPoiEntries(resolveTemporaryPath())).toThrow(expectedMessage);
 });

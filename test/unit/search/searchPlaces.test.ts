@@ -39,8 +39,6 @@ const STATION_CASES = {
     monparn: 'Montparnasse - Bienvenüe',
     batsille: 'Bastille',
     vastille: 'Bastille',
-    'effiel tower': 'Eiffel Tower',
-    luover: 'Louvre Museum',
     'denfer rochero': 'Denfert-Rochereau',
     'gare de lion': 'Gare de Lyon',
     'gare di nord': 'Gare du Nord',
@@ -115,7 +113,9 @@ describe('points of interest', () => {
     ['eiffel tower', 'eiffel-tower'],
     ['tour eiffel', 'eiffel-tower'],
     ['eifel tower', 'eiffel-tower'],
+    ['effiel tower', 'eiffel-tower'],
     ['the louvre', 'louvre'],
+    ['luover', 'louvre'],
     ['disney', 'disneyland'],
     ['CDG', 'cdg-airport'],
     ['C.D.G.', 'cdg-airport'],
@@ -134,6 +134,9 @@ describe('points of interest', () => {
       .slice(0, 2)
       .map((place) => place.refId);
     expect(firstIds).toEqual(['cdg-airport', 'orly-airport']);
+  });
+
+  it.each(['airport', 'aéroport'])('%j does not list Charles de Gaulle - Étoile', (query) => {
     expect(listLabels(query)).not.toContain('Charles de Gaulle - Étoile');
   });
 

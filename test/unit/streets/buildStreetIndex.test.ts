@@ -1,6 +1,4 @@
-import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { statSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
 import { computeDistanceMeters } from '@/services/geo/distance';
@@ -10,6 +8,7 @@ import { loadStreetIndex } from '@/services/streets/streetIndex';
 import { DATA_DIRECTORY } from '../../../scripts/common/paths';
 import { buildStreetIndex, buildTerms } from '../../../scripts/streets/buildStreetIndex';
 import { readAddresses } from '../../../scripts/streets/readAddresses';
+import { setUpTemporaryDirectory } from '../../support/temporaryDirectory';
 
 const HEADER = 'numero;rep;nom_voie;code_postal;lon;lat';
 const ROWS = [
@@ -19,13 +18,12 @@ const ROWS = [
   '1;;Villa Témoin;75020;2.39;48.87',
 ];
 
-const directory = mkdtempSync(path.join(tmpdir(), 'streets-'));
-const filePath = path.join(directory, 'addresses.csv.gz');
-afterAll(() => rmSync(directory, { recursive: true }));
+const resolveTemporaryPath = setUpTemporaryDirectory();
+const getFilePath = () => resolveTemporaryPath('addresses.csv.gz');
 
 function readRows(rows: string[]) {
-  writeFileSync(filePath, gzipSync([HEADER, ...rows].join('\n')));
-  return readAddresses(filePath);
+  writeFileSync(getFilePath(), gzipSync([HEADER, ...rows].join('\n')));
+  return readAddresses(getFilePath());
 }
 
 describe('readAddresses', () => {
@@ -39,7 +37,9 @@ describe('readAddresses', () => {
     ['3;;Rue des Essais;93100;2.37;48.86', 'code_postal'],
     ['3;b 2;Rue des Essais;75011;2.37;48.86', 'rep'],
   ])('names the file, row and column of %j', async (row, columnName) => {
-    await expect(readRows([ROWS[0], row])).rejects.toThrow(`${filePath}: row 3: ${columnName}`);
+    await expect(readRows([ROWS[0], row])).rejects.toThrow(
+      `${getFilePath()}: row 3: ${columnName}`,
+    );
   });
 
   test('rejects a file without rows', async () => {
@@ -47,12 +47,14 @@ describe('readAddresses', () => {
   });
 
   test('rejects a truncated download', async () => {
-    writeFileSync(filePath, gzipSync([HEADER, ...ROWS].join('\n')).subarray(0, -12));
-    await expect(readAddresses(filePath)).rejects.toThrow(`${filePath}: unexpected end of file`);
+    writeFileSync(getFilePath(), gzipSync([HEADER, ...ROWS].join('\n')).subarray(0, -12));
+    await expect(readAddresses(getFilePath())).rejects.toThrow(
+      `${getFilePath()}: unexpected end of file`,
+    );
   });
 
   test('rejects a missing file', async () => {
-    await expect(readAddresses(path.join(directory, 'missing.gz'))).rejects.toThrow('ENOENT');
+    await expect(readAddresses(resolveTemporaryPath('missing.gz'))).rejects.toThrow('ENOENT');
   });
 });
 
@@ -70,7 +72,7 @@ describe('buildStreetIndex', () => {
 
 describe('the bundled index', () => {
   test('is at most 2 MB', () => {
-    const getSize = (fileName: string) => statSync(path.join(DATA_DIRECTORY, fileName)).size;
+    const getSize = (fileName: string) => statSync(`${DATA_DIRECTORY}/${fileName}`).size;
     expect(getSize('streets.json') + getSize('streetTerms.json')).toBeLessThan(2_000_000);
   });
 

@@ -41,10 +41,14 @@ afterAll(() => {
   server.close();
 });
 
-it('returns the image at the address of the tile', async () => {
+it('returns the body of the response', async () => {
   expect(await downloadTile((response) => response.end(tileImage))).toEqual(
     new Uint8Array(tileImage),
   );
+});
+
+it('requests the address of the tile', async () => {
+  await downloadTile((response) => response.end(tileImage));
   expect(lastRequest.url).toBe('/15/16598/11273.png');
 });
 

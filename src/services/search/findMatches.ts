@@ -73,7 +73,7 @@ function isRelevant(match: SearchMatch<unknown>, bestMatch: SearchMatch<unknown>
  * Returns the best match of each matching entry, unsorted. Typos and split words are tried only
  * when the text as typed leaves a word unmatched. Completes any index that is still being built.
  */
-export function searchIndexes<Value>(
+export function findMatches<Value>(
   indexes: SearchIndex<Value>[],
   text: string,
 ): SearchMatch<Value>[] {
