@@ -2,7 +2,7 @@ import { groupItems } from '@/utils/groupItems';
 
 import type { FeedCall, FeedTrip } from '../gtfs/readTrips';
 
-export interface HopRun {
+interface HopRun {
   trip: FeedTrip;
   from: FeedCall;
   to: FeedCall;

@@ -18,7 +18,7 @@ export interface FeedLine extends LineDefinition {
 }
 
 /** A published walking time between two platforms. */
-export interface FeedTransfer {
+interface FeedTransfer {
   fromStopId: string;
   toStopId: string;
   seconds: number;

@@ -17,7 +17,7 @@ export interface RoundedShape {
 }
 
 /** One horizontal row of text. Its midline runs from `start` to `end`. */
-export interface DiagramLabelRow {
+interface DiagramLabelRow {
   text: string;
   start: PagePoint;
   end: PagePoint;

@@ -69,7 +69,7 @@ export type RouteGuidance = (RideGuidance | null)[];
 
 export type TicketKind = 'metro_train_rer' | 'bus_tram' | 'airport' | 'sncf';
 
-export interface Ticket {
+interface Ticket {
   kind: TicketKind;
   /** Null for `sncf`. */
   priceCents: number | null;

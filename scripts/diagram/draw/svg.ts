@@ -7,7 +7,7 @@ export interface Graphic {
   box: Bounds;
 }
 
-export function formatPoints(points: readonly PagePoint[]): string {
+function formatPoints(points: readonly PagePoint[]): string {
   return points.map(({ x, y }) => `${x.toFixed(3)},${y.toFixed(3)}`).join(' ');
 }
 

@@ -19,7 +19,7 @@ export interface BlockItem {
   height: number;
 }
 
-export interface BlockRow {
+interface BlockRow {
   items: BlockItem[];
   width: number;
   /** From the top of the block to the row's midline. */

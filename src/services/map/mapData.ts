@@ -49,7 +49,7 @@ export interface PoiFeature extends WorldPoint {
   poi: PointOfInterest;
 }
 
-export interface LinePath {
+interface LinePath {
   key: string;
   line: Line;
   bounds: WorldBounds;

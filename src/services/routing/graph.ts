@@ -38,7 +38,7 @@ export interface VertexPair {
   endIndex: number;
 }
 
-export interface StationVertices extends VertexPair {
+interface StationVertices extends VertexPair {
   platformsByLineId: Map<string, VertexPair>;
 }
 

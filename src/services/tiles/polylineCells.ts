@@ -12,7 +12,7 @@ import type { TileAddress } from './tileArchive';
 import type { Viewport } from './viewportCamera';
 import { compareTiles, getTileBounds, listVisibleTiles } from './visibleTiles';
 
-export interface Stroke {
+interface Stroke {
   color: string;
   /** In points. Caps and joins are round. */
   width: number;
