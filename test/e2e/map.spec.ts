@@ -1,7 +1,16 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { findRoute } from './journeys';
 import { openPlace, pressMapButton, waitForStillMap } from './mapActions';
 import { test } from './previewApp';
+
+async function tapStationName(page: Page, stationName: string) {
+  const label = page.getByTestId('marker-interchange').getByText(stationName).first();
+  await label.waitFor();
+  await waitForStillMap(page);
+  const { x, y, width, height } = await label.boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+}
 
 test('every rendered label fits the frame that the scene reserved for it', async ({
   app,
@@ -22,12 +31,17 @@ test('every rendered label fits the frame that the scene reserved for it', async
 
 test("a tap on a station's name opens its sheet", async ({ app, page }) => {
   await app.launchWith();
-  const name = page.getByTestId('marker-interchange').getByText('Concorde').first();
-  await name.waitFor();
-  await waitForStillMap(page);
-  const { x, y, width, height } = await name.boundingBox();
 
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await tapStationName(page, 'Concorde');
+
+  await expect(page.getByRole('heading', { name: 'Concorde' })).toBeVisible();
+});
+
+test('the map takes taps while a sheet is open', async ({ app, page }) => {
+  await app.launchWith();
+  await openPlace(app, 'Tuileries', /^Tuileries, /);
+
+  await tapStationName(page, 'Concorde');
 
   await expect(page.getByRole('heading', { name: 'Concorde' })).toBeVisible();
 });
@@ -56,4 +70,18 @@ test('dragging the sheet down closes it and removes the pin', async ({ app, page
 
   await expect(page.getByTestId('place-sheet')).toHaveCount(0);
   await expect(page.getByTestId('marker-pin')).toHaveCount(0);
+});
+
+test('a route that ends in the south-east keeps its pin clear of the buttons', async ({
+  app,
+  page,
+}) => {
+  await app.launchWith();
+  await findRoute(app, 'Abbesses', 'Nation');
+  await pressMapButton(app, 'actions.showOnMap');
+
+  const pin = await page.getByTestId('marker-pin').locator('svg').first().boundingBox();
+  const button = await page.getByRole('button', { name: 'Zoom out' }).boundingBox();
+
+  expect(pin.x + pin.width).toBeLessThanOrEqual(button.x);
 });

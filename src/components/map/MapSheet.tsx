@@ -9,7 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Touchable } from '@/components/common/Touchable';
-import { MIN_TARGET_SIZE, radii, SHEET_SPRING } from '@/constants/theme';
+import { maxFontScales, MIN_TARGET_SIZE, radii, SHEET_SPRING } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { SheetLayout } from '@/hooks/useMapLayout';
 
@@ -63,7 +64,12 @@ export function MapSheet({
   useEffect(() => () => sheetRef.current?.collapse(), [contentKey]);
 
   return (
-    <Animated.View exiting={SlideOutDown.duration(220)} style={styles.container}>
+    // A prop, because Reanimated inlines styles and the browser preview has no inline `box-none`.
+    <Animated.View
+      exiting={SlideOutDown.duration(220)}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
       <BottomSheet
         ref={sheetRef}
         snapPoints={snapPoints}
@@ -81,7 +87,7 @@ export function MapSheet({
         backgroundComponent={SheetBackground}
       >
         <View testID={testID} onAccessibilityEscape={onClose} style={styles.body}>
-          {children}
+          <MaxFontScaleContext value={maxFontScales.overlay}>{children}</MaxFontScaleContext>
           <Touchable
             aria-label={t(isExpanded ? 'sheet.collapse' : 'sheet.expand')}
             onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
@@ -96,7 +102,6 @@ export function MapSheet({
 }
 
 const styles = StyleSheet.create({
-  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   body: { flex: 1 },
   grabberTarget: {
