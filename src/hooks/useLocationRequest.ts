@@ -64,7 +64,13 @@ export function useLocationRequest(
   const resumeRequest = useEffectEvent(requestLocation);
   useEffect(() => {
     if (!isBlocked || !isInForeground) return;
-    void canReadPosition(locationSource).then((canRead) => (canRead ? resumeRequest() : undefined));
+    let isCurrent = true;
+    void canReadPosition(locationSource).then((canRead) => {
+      if (canRead && isCurrent) void resumeRequest();
+    });
+    return () => {
+      isCurrent = false;
+    };
   }, [isBlocked, isInForeground, locationSource]);
 
   return { isLocating: state === 'locating', problem, requestLocation, cancelRequest, acceptFix };

@@ -16,7 +16,8 @@ export function createMapStore(): StoreApi<MapState> {
   return createStore((set) => ({
     selectedPlace: null,
     overlay: null,
-    selectPlace: (selectedPlace) => set({ selectedPlace }),
+    // The copy makes a repeated selection a change, so that the map centers on it again.
+    selectPlace: (place) => set({ selectedPlace: place && { ...place } }),
     showOverlay: (overlay) => set({ overlay, selectedPlace: null }),
     clearOverlay: () => set({ overlay: null }),
   }));

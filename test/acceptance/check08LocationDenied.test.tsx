@@ -30,3 +30,12 @@ test('From can still be chosen manually after a denial', async () => {
 
   expect(await screen.findByRole('button', { name: /^From: Bastille/ })).toBeOnTheScreen();
 });
+
+test('a failure to open the system settings is reported', async () => {
+  const locationSource = await denyLocation();
+  jest.spyOn(locationSource, 'openAppSettings').mockRejectedValue(new Error('no activity found'));
+
+  await pressButton('Open Settings');
+
+  expect(screen.getByText(/^Couldn’t open Settings/)).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/launchApp';
+import { openTab, pressButton } from '../support/launchApp';
 import {
   countMarkers,
   getPlaceSheet,
@@ -122,6 +122,22 @@ describe('a shortcut under the search bar', () => {
     expect(getPlaceSheet().getByText('Saved place')).toBeOnTheScreen();
     expect(getPlaceSheet().getByText('Bastille')).toBeOnTheScreen();
   });
+});
+
+test('selecting the same favorite again centers the map on it again', async () => {
+  await launchMap(await createServicesWithFavorites([HOTEL]));
+  async function selectHotel() {
+    await openTab('Favorites');
+    await pressButton(/^10 Rue de Rivoli, /);
+    await waitForCamera();
+  }
+  await selectHotel();
+  await pressButton('Show my location');
+  await waitForCamera();
+
+  await selectHotel();
+
+  expect(getSettledCamera().center.lon).toBeCloseTo(HOTEL.lon, 4);
 });
 
 test('a category chip lists its places, and the list returns when a place is closed', async () => {

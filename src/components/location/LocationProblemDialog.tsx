@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/common/Dialog';
 import { useServices } from '@/contexts/AppContext';
 import type { LocationRequest } from '@/hooks/useLocationRequest';
+import { useToastStore } from '@/hooks/useStores';
 import { formatDistance } from '@/i18n/format';
 
 /** Renders nothing unless `request` has a problem. */
@@ -14,6 +15,7 @@ export function LocationProblemDialog({
 }): ReactElement | null {
   const { t, i18n } = useTranslation(['location', 'common']);
   const { locationSource } = useServices();
+  const showToast = useToastStore((state) => state.showToast);
   const { problem, requestLocation, cancelRequest, acceptFix } = request;
   if (!problem) return null;
 
@@ -34,11 +36,20 @@ export function LocationProblemDialog({
     );
   }
 
+  function reportSettingsFailure(): void {
+    // The dialog would cover the toast.
+    cancelRequest();
+    showToast({ message: t('settingsFailed'), tone: 'error' });
+  }
+
   const actions = {
-    denied: { label: t('openSettings'), onPress: () => locationSource.openAppSettings() },
+    denied: {
+      label: t('openSettings'),
+      onPress: () => locationSource.openAppSettings().catch(reportSettingsFailure),
+    },
     services_off: {
       label: t('openSettings'),
-      onPress: () => locationSource.openServicesSettings(),
+      onPress: () => locationSource.openServicesSettings().catch(reportSettingsFailure),
     },
     unavailable: { label: t('common:actions.retry'), onPress: requestLocation },
   };

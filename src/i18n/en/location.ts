@@ -3,6 +3,7 @@ export const location = {
   locating: 'Finding your location…',
   nearStation: 'Near {{station}}',
   openSettings: 'Open Settings',
+  settingsFailed: 'Couldn’t open Settings. Open them from your home screen.',
   notNow: 'Not now',
   denied: {
     title: 'Location access is off',

@@ -6,6 +6,7 @@ export const location: Translation<typeof englishLocation> = {
   locating: 'Localisation en cours…',
   nearStation: 'Près de la station {{station}}',
   openSettings: 'Ouvrir les réglages',
+  settingsFailed: 'Impossible d’ouvrir les réglages. Ouvrez-les depuis l’écran d’accueil.',
   notNow: 'Plus tard',
   denied: {
     title: 'L’accès à la position est refusé',
