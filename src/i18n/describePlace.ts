@@ -25,6 +25,13 @@ export function formatPlaceName(i18n: I18n, place: Place): string {
   return getPlaceName(place, i18n.language as Language);
 }
 
+/** The subtitle of a trip: "from Bastille". */
+export function formatOrigin(i18n: I18n, origin: Place): string {
+  return origin.kind === 'position'
+    ? i18n.t('route:header.fromPosition', { station: findNearestStation(origin).station.name })
+    : i18n.t('route:header.from', { origin: formatPlaceName(i18n, origin) });
+}
+
 export function formatWalkFromStation(i18n: I18n, place: Place): string {
   const { station, walkMinutes } = findNearestStation(place);
   if (walkMinutes === 0) return station.name;

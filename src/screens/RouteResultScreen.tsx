@@ -11,8 +11,8 @@ import { RestrictionChips } from '@/components/route/RestrictionChips';
 import { RouteDetails } from '@/components/route/RouteDetails';
 import { spacing } from '@/constants/theme';
 import { useRouteRestrictions } from '@/hooks/useRouteRestrictions';
-import { useMapStore, useRouteStore, useToastStore } from '@/hooks/useStores';
-import { formatPlaceName } from '@/i18n/describePlace';
+import { useMapStore, useRouteStore, useSettingsStore, useToastStore } from '@/hooks/useStores';
+import { formatOrigin, formatPlaceName } from '@/i18n/describePlace';
 import { formatRouteAsText } from '@/i18n/describeRoute';
 import type { Route } from '@/models/route';
 import type { Trip } from '@/models/trip';
@@ -30,6 +30,8 @@ function TripResult({ trip }: { trip: Trip }): ReactElement {
   const selectOption = useRouteStore((state) => state.selectOption);
   const showOverlay = useMapStore((state) => state.showOverlay);
   const showToast = useToastStore((state) => state.showToast);
+  const isDiagram = useSettingsStore((state) => state.displayMode === 'diagram');
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
   const { restrictions } = useRouteRestrictions();
   const { origin, destination, optionIndex } = trip;
   const plan = useMemo(
@@ -47,6 +49,10 @@ function TripResult({ trip }: { trip: Trip }): ReactElement {
   }
 
   function showOnMap(shownRoute: Route): void {
+    // The diagram has no streets to draw a walk on.
+    if (isDiagram && shownRoute.legs.every((leg) => leg.type !== 'ride')) {
+      void updateSettings({ displayMode: 'street_metro' });
+    }
     showOverlay({ type: 'route', route: shownRoute });
     openMap();
   }
@@ -55,7 +61,7 @@ function TripResult({ trip }: { trip: Trip }): ReactElement {
     <Screen>
       <ScreenHeader
         title={formatPlaceName(i18n, destination)}
-        subtitle={t('header.from', { origin: formatPlaceName(i18n, origin) })}
+        subtitle={formatOrigin(i18n, origin)}
         onBack={openRoutePlanner}
         trailing={
           hasLegs && (

@@ -34,6 +34,14 @@ describe('same station', () => {
   });
 });
 
+test('a walk is shown on the street map although the diagram was selected', async () => {
+  const services = await openResult('Saint-Paul', HOTEL, { displayMode: 'diagram' });
+
+  await pressButton('Show on map');
+
+  expect(screen.UNSAFE_queryByType(services.StreetMap)).not.toBeNull();
+});
+
 describe('rides', () => {
   test('a ride gives its stop count and frequency', async () => {
     await openResult('Châtelet', 'Bastille');

@@ -4,7 +4,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
-import { formatPlaceName } from '@/i18n/describePlace';
+import { formatOrigin, formatPlaceName } from '@/i18n/describePlace';
 import type { Trip } from '@/models/trip';
 
 interface LastTripGroupProps {
@@ -18,7 +18,7 @@ export function LastTripGroup({ trip, onOpen }: LastTripGroupProps): ReactElemen
     <ListGroup title={t('planner.lastRoute')}>
       <ListRow
         title={formatPlaceName(i18n, trip.destination)}
-        subtitle={t('header.from', { origin: formatPlaceName(i18n, trip.origin) })}
+        subtitle={formatOrigin(i18n, trip.origin)}
         leading={<IconTile icon="time" />}
         accessory={<Icon name="chevron-forward" size={18} color="textSecondary" />}
         onPress={onOpen}

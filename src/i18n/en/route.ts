@@ -11,7 +11,11 @@ export const route = {
     airports: 'Go to an airport',
     topSights: 'Go to a top sight',
   },
-  header: { from: 'from {{origin}}', share: 'Share this route' },
+  header: {
+    from: 'from {{origin}}',
+    fromPosition: 'from near {{station}}',
+    share: 'Share this route',
+  },
   transfers_zero: 'No transfers',
   transfers_one: '{{count}} transfer',
   transfers_other: '{{count}} transfers',

@@ -14,7 +14,11 @@ export const route: Translation<typeof english> = {
     airports: 'Vers un aéroport',
     topSights: 'Vers un incontournable',
   },
-  header: { from: 'Départ\u00A0: {{origin}}', share: 'Partager cet itinéraire' },
+  header: {
+    from: 'Départ\u00A0: {{origin}}',
+    fromPosition: 'Départ près de la station {{station}}',
+    share: 'Partager cet itinéraire',
+  },
   transfers_zero: 'Sans changement',
   transfers_one: '{{count}} changement',
   transfers_other: '{{count}} changements',
