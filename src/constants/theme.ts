@@ -10,8 +10,14 @@ export const MIN_TARGET_SIZE = 44;
 /** Without the bottom safe area inset. */
 export const TAB_BAR_HEIGHT = 58;
 
-/** Upper bounds on the system text size: on content screens, and over the map or in a bar. */
-export const maxFontScales = { content: 2, overlay: 1.4 } as const;
+/** Upper bounds on the system text size. */
+export const maxFontScales = {
+  content: 2,
+  /** At this scale a heading is still larger than body text at its own bound. */
+  heading: 1.5,
+  /** Over the map or in a bar. */
+  overlay: 1.4,
+} as const;
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',

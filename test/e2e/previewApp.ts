@@ -6,6 +6,8 @@ import type { Simulation } from '../../dev/simulation';
 /** Drives the browser preview by the labels that a user reads, in the browser's language. */
 export class PreviewApp {
   readonly i18n;
+  /** Applies from the next page load. */
+  fontScale = 1;
 
   constructor(
     readonly page: Page,
@@ -20,7 +22,12 @@ export class PreviewApp {
   }
 
   async loadPage(simulation: Partial<Simulation>) {
-    const parameters = new URLSearchParams({ menu: 'hidden', clock: 'afternoon', ...simulation });
+    const parameters = new URLSearchParams({
+      menu: 'hidden',
+      clock: 'afternoon',
+      fontScale: String(this.fontScale),
+      ...simulation,
+    });
     await this.page.goto(`/?${parameters}`);
   }
 

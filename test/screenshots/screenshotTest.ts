@@ -8,7 +8,8 @@ const fontScale = Number(process.env.FONT_SCALE ?? 1);
 
 /** `captureScreen(name)` writes screenshots/<project>/<name>.png, with a phone's safe areas. */
 export const test = previewTest.extend<{ captureScreen: (name: string) => Promise<void> }>({
-  captureScreen: async ({ page, viewport }, provideFixture, { project }) => {
+  captureScreen: async ({ app, page, viewport }, provideFixture, { project }) => {
+    app.fontScale = fontScale;
     const insets = viewport.height > 700 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { fontFamilies, maxFontScales, typography, type ColorName } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface AppTextProps extends TextProps {
@@ -18,9 +19,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const isHeading = typography[variant].fontSize > typography.body.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales.content}
+      maxFontSizeMultiplier={
+        isHeading ? Math.min(maxFontScale, maxFontScales.heading) : maxFontScale
+      }
       style={[
         typography[variant],
         weight && { fontFamily: fontFamilies[weight] },

@@ -59,7 +59,10 @@ export function Dialog({
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
         <View
-          style={[styles.panel, { backgroundColor: colors.surface, marginBottom: insets.bottom }]}
+          style={[
+            styles.panel,
+            { backgroundColor: colors.surface, marginBottom: insets.bottom + spacing.sm },
+          ]}
         >
           <ScrollView
             bounces={false}
@@ -71,16 +74,16 @@ export function Dialog({
             </AppText>
             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
             {children}
-            <View style={styles.buttons}>
-              <Button
-                variant="neutral"
-                label={dismissLabel}
-                onPress={onDismiss}
-                style={styles.button}
-              />
-              {action && <Button {...action} style={styles.button} />}
-            </View>
           </ScrollView>
+          <View style={styles.buttons}>
+            <Button
+              variant="neutral"
+              label={dismissLabel}
+              onPress={onDismiss}
+              style={styles.button}
+            />
+            {action && <Button {...action} style={styles.button} />}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -103,12 +106,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
-  content: { gap: spacing.sm, padding: spacing.lg },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,
-    marginTop: spacing.ms,
+    padding: spacing.lg,
+    paddingTop: spacing.ms,
   },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { Screen } from './Screen';
 import { StateMessage } from './StateMessage';
 
@@ -46,5 +47,5 @@ function CrashMessage({ onRestart }: { onRestart: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
 });

@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { spacing, type ColorName } from '@/constants/theme';
+import { maxFontScales, spacing, type ColorName } from '@/constants/theme';
+import { useFontScale } from '@/contexts/MaxFontScaleContext';
 import { AppText } from './AppText';
 
 export interface ListRowProps extends AccessibilityProps {
   title: ReactNode;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Decorative: omitted with large text. */
   leading?: ReactNode;
   /** Wraps under the text when both do not fit on one line. */
   trailing?: ReactNode;
@@ -26,11 +28,13 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  // Large text needs the row's whole width, or long words would break.
+  const isTextLarge = useFontScale() > maxFontScales.overlay;
   const content = (
     <View style={styles.row}>
-      {leading}
+      {!isTextLarge && leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, isTextLarge && styles.largeText]}>
           <AppText weight="medium" color={titleColor}>
             {title}
           </AppText>
@@ -76,4 +80,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
+  largeText: { flexBasis: '100%' },
 });

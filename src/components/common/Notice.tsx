@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { TextButton } from './TextButton';
 
 const TONE_COLORS = {
@@ -26,7 +27,7 @@ export function Notice({ icon, tone = 'info', title, message, action }: NoticePr
   const { colors } = useTheme();
   return (
     <View style={[styles.notice, { backgroundColor: colors[TONE_COLORS[tone].tint] }]}>
-      <Icon name={icon} color={TONE_COLORS[tone].icon} />
+      <InlineIcon name={icon} color={TONE_COLORS[tone].icon} />
       <View style={styles.body}>
         <View accessible>
           {title !== undefined && (

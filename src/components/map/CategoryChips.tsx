@@ -7,7 +7,7 @@ import { GlassSurface } from '@/components/common/GlassSurface';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { CATEGORY_ICONS } from '@/constants/icons';
-import { maxFontScales, MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
+import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useMapStore } from '@/hooks/useStores';
 import { POI_CATEGORIES } from '@/models/poi';
@@ -31,7 +31,7 @@ export function CategoryChips(): ReactElement {
             style={styles.chip}
           >
             <Icon name={CATEGORY_ICONS[category]} size={16} colorValue={categoryColors[category]} />
-            <AppText variant="detail" weight="medium" maxFontSizeMultiplier={maxFontScales.overlay}>
+            <AppText variant="detail" weight="medium">
               {t(`categories.${category}`)}
             </AppText>
           </Touchable>

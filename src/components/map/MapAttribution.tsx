@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
-import { maxFontScales } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+
+/** The credit grows with the system text size only while it stays on one line. */
+const WINDOW_WIDTH_PER_FONT_SCALE = 305;
 
 interface MapAttributionProps {
   tileSet: 'street' | 'diagram';
@@ -16,10 +18,11 @@ interface MapAttributionProps {
 export function MapAttribution({ tileSet, sheetLift }: MapAttributionProps): ReactElement {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
+  const maxFontScale = Math.max(1, useWindowDimensions().width / WINDOW_WIDTH_PER_FONT_SCALE);
   const liftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -sheetLift.get() }] }));
   return (
     <Animated.View style={[styles.plate, { backgroundColor: colors.glassFill }, liftStyle]}>
-      <AppText color="textOnFill" maxFontSizeMultiplier={maxFontScales.overlay} style={styles.text}>
+      <AppText color="textOnFill" maxFontSizeMultiplier={maxFontScale} style={styles.text}>
         {t(`attribution.${tileSet}`)}
       </AppText>
     </Animated.View>

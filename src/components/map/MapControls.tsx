@@ -4,8 +4,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TileStatusBanner } from '@/components/viewport/TileStatusBanner';
-import { spacing } from '@/constants/theme';
+import { maxFontScales, spacing } from '@/constants/theme';
 
+import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { MapAttribution } from './MapAttribution';
 import { ModeSwitcher } from './ModeSwitcher';
 import { OfflineIndicator } from './OfflineIndicator';
@@ -29,7 +30,7 @@ export function MapControls({
 }: MapControlsProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <>
+    <MaxFontScaleContext value={maxFontScales.overlay}>
       {top > 0 && <StatusBarScrim />}
       <View style={[styles.top, { top: top + spacing.sm }]}>
         <ModeSwitcher />
@@ -43,7 +44,7 @@ export function MapControls({
         </View>
         {children}
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 }
 

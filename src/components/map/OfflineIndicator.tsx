@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { GlassSurface } from '@/components/common/GlassSurface';
 import { Icon } from '@/components/common/Icon';
-import { maxFontScales, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useConnectivityStore } from '@/hooks/useStores';
 
 /** Small and neutral, because being offline is the app's normal state. */
@@ -22,12 +22,7 @@ export function OfflineIndicator(): ReactElement | null {
       style={styles.pill}
     >
       <Icon name="cloud-offline-outline" size={14} color="textSecondary" />
-      <AppText
-        variant="caption"
-        weight="medium"
-        color="textOnFill"
-        maxFontSizeMultiplier={maxFontScales.overlay}
-      >
+      <AppText variant="caption" weight="medium" color="textOnFill">
         {t('offline')}
       </AppText>
     </GlassSurface>

@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { GlassSurface } from '@/components/common/GlassSurface';
 import { IconButton } from '@/components/common/IconButton';
 import { LineBadgeRow } from '@/components/common/LineBadgeRow';
-import { maxFontScales, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { formatPlaceName } from '@/i18n/describePlace';
 import { formatDuration, formatLineName } from '@/i18n/format';
 import type { MapOverlay } from '@/models/map';
@@ -41,16 +41,15 @@ function OverlaySummary({
   }
 
   const { title, subtitle, lineIds } = describeOverlay();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.overlay };
   return (
     <View accessible style={styles.summary}>
       <View style={styles.titleRow}>
-        <AppText weight="semibold" {...textProps}>
+        <AppText weight="semibold" numberOfLines={1}>
           {title}
         </AppText>
         <LineBadgeRow lineIds={[...new Set(lineIds)]} size="small" />
       </View>
-      <AppText variant="detail" color="textOnFill" {...textProps}>
+      <AppText variant="detail" color="textOnFill" numberOfLines={1}>
         {subtitle}
       </AppText>
     </View>

@@ -8,7 +8,7 @@ import { GlassSurface } from '@/components/common/GlassSurface';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
-import { maxFontScales, MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
+import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useFavoritesStore, useMapStore } from '@/hooks/useStores';
 import { formatPlaceName } from '@/i18n/describePlace';
@@ -36,12 +36,7 @@ export function SearchPanel({ onOpenSearch, onOpenSettings }: SearchPanelProps):
           style={[styles.field, { backgroundColor: colors.fill }]}
         >
           <Icon name="search" color="textOnFill" />
-          <AppText
-            color="textOnFill"
-            numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.overlay}
-            style={styles.placeholder}
-          >
+          <AppText color="textOnFill" numberOfLines={1} style={styles.placeholder}>
             {t('searchPlaceholder')}
           </AppText>
         </Touchable>

@@ -4,7 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { maxFontScales, MIN_TARGET_SIZE, spacing } from '@/constants/theme';
+import { MIN_TARGET_SIZE, spacing } from '@/constants/theme';
+import { useFontScale } from '@/contexts/MaxFontScaleContext';
 
 const MEAN_HEADING_CHARACTER_WIDTH = 11;
 const SIDE_WIDTH = spacing.md + MIN_TARGET_SIZE + spacing.sm;
@@ -20,21 +21,21 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
   const { t } = useTranslation();
   // A title that would wrap is set smaller, so that the actions stay in the collapsed sheet.
   const isTitleLong =
-    title.length * MEAN_HEADING_CHARACTER_WIDTH > useWindowDimensions().width - 2 * SIDE_WIDTH;
-  const textProps = { maxFontSizeMultiplier: maxFontScales.overlay, style: styles.text };
+    title.length * MEAN_HEADING_CHARACTER_WIDTH * useFontScale() >
+    useWindowDimensions().width - 2 * SIDE_WIDTH;
   return (
     <View style={styles.header}>
       <View style={styles.leading}>{leading}</View>
       <View style={styles.titles}>
         <AppText
-          {...textProps}
+          style={styles.text}
           role="heading"
           variant={isTitleLong ? 'body' : 'heading'}
           weight="semibold"
         >
           {title}
         </AppText>
-        <AppText {...textProps} variant="detail" color="textSecondary">
+        <AppText style={styles.text} variant="detail" color="textSecondary">
           {subtitle}
         </AppText>
       </View>

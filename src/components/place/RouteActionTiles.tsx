@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { maxFontScales, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { RouteEndpoint } from '@/stores/routeStore';
 
@@ -43,13 +43,7 @@ export function RouteActionTiles({
           style={[styles.tile, { backgroundColor: colors[fill] }]}
         >
           <Icon name={icon} color={color} />
-          <AppText
-            variant="detail"
-            weight="semibold"
-            color={color}
-            maxFontSizeMultiplier={maxFontScales.overlay}
-            style={styles.label}
-          >
+          <AppText variant="detail" weight="semibold" color={color} style={styles.label}>
             {t(labelKey)}
           </AppText>
         </Touchable>

@@ -24,9 +24,6 @@ import { QuestionFact } from './QuestionFact';
 import { QuizPage } from './QuizPage';
 import { VERDICT_STYLES, type Verdict } from './verdictStyles';
 
-/** Matches body text at 200%. A larger prompt would push every choice off a small screen. */
-const MAX_PROMPT_FONT_SCALE = 1.5;
-
 interface QuestionPageProps {
   session: QuizSession;
   questionIndex: number;
@@ -96,7 +93,7 @@ export function QuestionPage({
       scrollRef={scrollRef}
       actions={isAnswered ? [{ label: continueLabel, onPress: continueSession }] : []}
     >
-      <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
+      <AppText role="heading" variant="heading">
         {prompt}
       </AppText>
       <View style={styles.choices}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Icon, type IconName } from '@/components/common/Icon';
+import type { IconName } from '@/components/common/Icon';
+import { InlineIcon } from '@/components/common/InlineIcon';
 import type { ColorName } from '@/constants/theme';
 
 interface HintProps {
@@ -13,9 +14,7 @@ interface HintProps {
 export function Hint({ icon, text, color = 'textSecondary' }: HintProps): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} color={color} />
-      </View>
+      <InlineIcon name={icon} size={16} color={color} />
       <AppText variant="detail" color={color} style={styles.text}>
         {text}
       </AppText>
@@ -25,6 +24,5 @@ export function Hint({ icon, text, color = 'textSecondary' }: HintProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  icon: { paddingTop: 2 },
   text: { flexShrink: 1 },
 });

@@ -79,7 +79,7 @@ function DestinationGrid({ title, places, onSelect }: DestinationGridProps): Rea
               style={[styles.tile, { backgroundColor: colors.surface, flexBasis }]}
             >
               <IconTile icon={CATEGORY_ICONS[category]} colorHex={categoryColors[category]} />
-              <AppText variant="detail" weight="medium" numberOfLines={2} style={styles.name}>
+              <AppText variant="detail" weight="medium" numberOfLines={3} style={styles.name}>
                 {name}
               </AppText>
             </Touchable>

@@ -27,7 +27,7 @@ export function RailRow({ rail, node, children }: RailRowProps): ReactElement {
   const railFrame = [styles.rail, node === 'station' && styles.railBelowStation];
   return (
     <View style={styles.row}>
-      <View style={styles.railColumn}>
+      <View aria-hidden style={styles.railColumn}>
         {lineColor !== undefined && <View style={[railFrame, { backgroundColor: lineColor }]} />}
         {rail === 'dotted' && (
           <View style={railFrame}>

@@ -38,7 +38,7 @@ export function WalkStep({ leg, title, sentence, exit, entrance }: WalkStepProps
     entrance && formatEntrance(i18n, entrance, 'entrance'),
   ];
   return (
-    <View accessible aria-label={spokenParts.filter(Boolean).join(', ')}>
+    <View accessible role="group" aria-label={spokenParts.filter(Boolean).join(', ')}>
       <TimelineStep rail="dotted" title={title} minutes={leg.minutes}>
         {exit && <EntranceLabel entrance={exit} direction="exit" />}
         <Hint icon={leg.type === 'walk' ? 'walk' : 'swap-horizontal'} text={formatSummary()} />

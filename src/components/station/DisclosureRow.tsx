@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { maxFontScales, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
 interface DisclosureRowProps {
   icon: IconName;
@@ -20,7 +20,6 @@ export function DisclosureRow({
   children,
 }: DisclosureRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const hasRoomForIcon = useWindowDimensions().fontScale <= maxFontScales.overlay;
   return (
     <View>
       <ListRow
@@ -28,7 +27,7 @@ export function DisclosureRow({
         aria-expanded={isExpanded}
         title={title}
         subtitle={summary}
-        leading={hasRoomForIcon && <IconTile icon={icon} />}
+        leading={<IconTile icon={icon} />}
         accessory={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
         }

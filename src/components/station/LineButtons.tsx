@@ -11,6 +11,9 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { formatLineName } from '@/i18n/format';
 import { getLine } from '@/services/transit/lines';
 
+/** With more lines, the chevrons are omitted so that the tiles fit one row. */
+const MAX_CHEVRON_COUNT = 4;
+
 interface LineButtonsProps {
   lineIds: string[];
   onSelectLine: (lineId: string) => void;
@@ -48,7 +51,9 @@ export function LineButtons({ lineIds, onSelectLine }: LineButtonsProps): ReactE
           style={[styles.tile, { backgroundColor: colors.surface }]}
         >
           <LineBadge lineId={lineId} size="large" />
-          <Icon name="chevron-forward" size={14} color="textSecondary" />
+          {lineIds.length <= MAX_CHEVRON_COUNT && (
+            <Icon name="chevron-forward" size={14} color="textSecondary" />
+          )}
         </Touchable>
       ))}
     </View>

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { GlassSurface } from '@/components/common/GlassSurface';
 import { Icon } from '@/components/common/Icon';
 import { TextButton } from '@/components/common/TextButton';
-import { maxFontScales, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useTileStore } from '@/hooks/useStores';
 import { useTileArchive } from '@/hooks/useTileArchive';
@@ -74,7 +74,7 @@ function ExtractionProgress({ label, percent }: { label: string; percent: number
 
 function BannerText({ text }: { text: string }): ReactElement {
   return (
-    <AppText variant="detail" weight="medium" maxFontSizeMultiplier={maxFontScales.overlay}>
+    <AppText variant="detail" weight="medium">
       {text}
     </AppText>
   );
