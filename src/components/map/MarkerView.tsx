@@ -21,6 +21,8 @@ export const MarkerView = memo(
         <View
           testID={`marker-${symbol.type}`}
           collapsable={false}
+          // Up to 150 markers would precede the controls. Search reaches the same places.
+          aria-hidden
           style={{ width: frame.width, height: frame.height }}
         >
           {label && (
