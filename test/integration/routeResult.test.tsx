@@ -100,7 +100,7 @@ describe('a line with no more trains', () => {
   test('is not offered for avoiding when no line runs', async () => {
     await openResult('Concorde', 'Bastille', { currentTime: '2026-12-11T01:45:00+01:00' });
 
-    expect(screen.getByText(/^Metro 1 from Concorde/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Metro 1 from Concorde.* a bus or a taxi/)).toBeOnTheScreen();
     expect(screen.queryByText('Avoid this line')).toBeNull();
   });
 

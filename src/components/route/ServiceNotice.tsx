@@ -45,6 +45,11 @@ export function ServiceNotice({
     };
     return isBlocking && hasRunningOption(request, now);
   }, [route, restrictions, lineId, isBlocking, now]);
+  const rideText = t('service.ride', {
+    line: formatLineName(i18n, getLine(lineId)),
+    station: getStation(ride.fromStationId).name,
+    warning: formatServiceWarning(i18n, warning),
+  });
   const avoidAction = { label: t('restrictions.avoidLine'), onPress: () => avoidLine(lineId) };
 
   return (
@@ -52,11 +57,9 @@ export function ServiceNotice({
       icon="time"
       tone={isBlocking ? 'error' : 'warning'}
       title={t(`service.titles.${warning.kind}`)}
-      message={t('service.ride', {
-        line: formatLineName(i18n, getLine(lineId)),
-        station: getStation(ride.fromStationId).name,
-        warning: formatServiceWarning(i18n, warning),
-      })}
+      message={
+        isBlocking && !hasAlternative ? `${rideText}\n${t('service.noAlternative')}` : rideText
+      }
       action={hasAlternative ? avoidAction : undefined}
     />
   );

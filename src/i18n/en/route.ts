@@ -90,7 +90,8 @@ export const route = {
     before_first: 'First train at about {{time}}',
     no_service: 'No train makes this ride today',
     no_direct_train: 'At this time, change trains at {{station}}',
-    ride: '{{line}} from {{station}}. {{warning}}.',
+    ride: '{{line}} from {{station}}.\n{{warning}}.',
+    noAlternative: 'You may need a bus or a taxi.',
   },
   fare: {
     title: 'Tickets',

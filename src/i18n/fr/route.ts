@@ -90,7 +90,8 @@ export const route: Translation<typeof english> = {
     before_first: 'Premier train vers {{time}}',
     no_service: 'Aucun train ne fait ce trajet aujourd’hui',
     no_direct_train: 'À cette heure, changez de train à {{station}}',
-    ride: '{{line}} depuis {{station}}. {{warning}}.',
+    ride: '{{line}} depuis {{station}}.\n{{warning}}.',
+    noAlternative: 'Pensez au bus ou au taxi.',
   },
   fare: {
     title: 'Tickets',
