@@ -9,3 +9,8 @@ export const MaxFontScaleContext = createContext<number>(maxFontScales.content);
 export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
 }
+
+/** True when text needs a row's whole width, or long words would break. */
+export function useIsTextLarge(): boolean {
+  return useFontScale() > maxFontScales.overlay;
+}

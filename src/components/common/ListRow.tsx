@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { maxFontScales, spacing, type ColorName } from '@/constants/theme';
-import { useFontScale } from '@/contexts/MaxFontScaleContext';
+import { spacing, type ColorName } from '@/constants/theme';
+import { useIsTextLarge } from '@/contexts/MaxFontScaleContext';
 import { AppText } from './AppText';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -28,8 +28,7 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  // Large text needs the row's whole width, or long words would break.
-  const isTextLarge = useFontScale() > maxFontScales.overlay;
+  const isTextLarge = useIsTextLarge();
   const content = (
     <View style={styles.row}>
       {!isTextLarge && leading}

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { maxFontScales, spacing, type ColorName } from '@/constants/theme';
+import { useIsTextLarge } from '@/contexts/MaxFontScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { describeFavorite, formatPlaceName } from '@/i18n/describePlace';
 import type { SavedPlace } from '@/models/place';
@@ -30,6 +31,7 @@ export function FavoriteRow({
 }: FavoriteRowProps): ReactElement {
   const { t, i18n } = useTranslation('favorites');
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
   const name = formatPlaceName(i18n, favorite);
@@ -55,20 +57,22 @@ export function FavoriteRow({
         <View style={styles.place}>
           <PlaceRow place={favorite} describe={describeFavorite} trailing={null} />
         </View>
-        <IconButton
-          variant="plain"
-          icon="pencil"
-          color="accentText"
-          label={t('renameNamed', { name })}
-          onPress={startRename}
-        />
-        <IconButton
-          variant="plain"
-          icon="trash"
-          color="dangerText"
-          label={t('deleteNamed', { name })}
-          onPress={() => onDelete(favorite)}
-        />
+        <View style={!isTextLarge && styles.actions}>
+          <IconButton
+            variant="plain"
+            icon="pencil"
+            color="accentText"
+            label={t('renameNamed', { name })}
+            onPress={startRename}
+          />
+          <IconButton
+            variant="plain"
+            icon="trash"
+            color="dangerText"
+            label={t('deleteNamed', { name })}
+            onPress={() => onDelete(favorite)}
+          />
+        </View>
       </View>
     );
   }
