@@ -33,7 +33,7 @@ test.each([
 test.each([
   [327, 'en', '330 m'],
   [996, 'en', '1 km'],
-  [1240, 'fr', '1,2 km'],
+  [1240, 'fr', '1,2\u00A0km'],
 ])('%i meters are formatted in %s as %s', (distanceMeters, language, expectedText) => {
   expect(formatDistance(createI18n(language), distanceMeters)).toBe(expectedText);
 });
