@@ -49,10 +49,7 @@ function TripResult({ trip }: { trip: Trip }): ReactElement {
   }
 
   function showOnMap(shownRoute: Route): void {
-    // The diagram has no streets to draw a walk on.
-    if (isDiagram && shownRoute.legs.every((leg) => leg.type !== 'ride')) {
-      void updateSettings({ displayMode: 'street_metro' });
-    }
+    if (isDiagram) void updateSettings({ displayMode: 'street_metro' });
     showOverlay({ type: 'route', route: shownRoute });
     openMap();
   }

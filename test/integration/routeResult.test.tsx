@@ -34,8 +34,8 @@ describe('same station', () => {
   });
 });
 
-test('a walk is shown on the street map although the diagram was selected', async () => {
-  const services = await openResult('Saint-Paul', HOTEL, { displayMode: 'diagram' });
+test('a route is shown on the street map although the diagram was selected', async () => {
+  const services = await openResult('Abbesses', HOTEL, { displayMode: 'diagram' });
 
   await pressButton('Show on map');
 

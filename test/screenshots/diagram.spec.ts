@@ -33,6 +33,7 @@ for (const [routeName, [originName, destinationName]] of Object.entries(ROUTES))
   test(`a route: ${routeName}`, async ({ app, captureScreen }) => {
     await findRoute(app, originName, destinationName);
     await pressMapButton(app, 'actions.showOnMap');
+    await pressMapButton(app, 'settings:displayMode.diagram');
     await captureScreen(`diagram-route-${routeName}`);
   });
 }
