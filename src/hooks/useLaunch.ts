@@ -7,7 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { INITIAL_CAMERA } from '@/constants/mapStyle';
 import { preloadMapData } from '@/services/map/mapData';
-import { prepareRouting } from '@/services/routing/planRoutes';
+import { prepareRouting } from '@/services/routing/prepareRouting';
 import { prepareSearch } from '@/services/search/searchPlaces';
 import { useConnectivityStore, useStorageStore } from './useStores';
 

@@ -53,14 +53,14 @@ test('a double click zooms in about the pointer', async ({ page }) => {
 
 test('a pinch zooms in about the point between the fingers', async ({ page }) => {
   const session = await page.context().newCDPSession(page);
-  const placeFingers = (type: 'touchStart' | 'touchMove', radius: number) =>
+  const sendTouchPair = (type: 'touchStart' | 'touchMove', radius: number) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: [-radius, radius].map((offset, id) => ({ x: FOCUS.x, y: FOCUS.y + offset, id })),
     });
   await expectZoomAboutFocus(page, async () => {
-    await placeFingers('touchStart', 60);
-    for (let radius = 64; radius <= 140; radius += 4) await placeFingers('touchMove', radius);
+    await sendTouchPair('touchStart', 60);
+    for (let radius = 64; radius <= 140; radius += 4) await sendTouchPair('touchMove', radius);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   });
 });

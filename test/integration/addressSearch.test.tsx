@@ -114,9 +114,13 @@ describe('when the service fails', () => {
 });
 
 describe('offline', () => {
-  it('shows the message before any typing, and sends nothing', async () => {
-    const { searchSpy } = await launchAddressSearch({ isOnline: false });
+  it('shows the message before any typing', async () => {
+    await launchAddressSearch({ isOnline: false });
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('sends nothing', async () => {
+    const { searchSpy } = await launchAddressSearch({ isOnline: false });
     await enterQuery('rivoli');
     await advanceTime(1000);
     expect(searchSpy).not.toHaveBeenCalled();

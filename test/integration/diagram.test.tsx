@@ -1,14 +1,15 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native-svg';
 
 import type { PagePoint } from '@/models/diagram';
 import { getDiagramStation } from '@/services/diagram/diagramData';
 import { getPagePoint, getPageScale, unprojectToPage } from '@/services/diagram/pageGeometry';
 
-import { pressButton, pressElement } from '../support/launchApp';
+import { pressButton } from '../support/launchApp';
 import { getPlaceSheet, launchMap } from '../support/mapScreen';
 import { getStationByName } from '../support/network';
 import { findRoute } from '../support/routePlanner';
+import { selectSearchResult } from '../support/search';
 import { getTileViewport, performGesture, waitForCamera } from '../support/streetMap';
 
 const locateStation = (name: string) => getPagePoint(getStationByName(name));
@@ -82,10 +83,7 @@ test.each([
   await launchDiagram();
 
   await pressButton(/Station, place or address/);
-  await userEvent.paste(await screen.findByRole('searchbox'), query);
-  await pressElement(
-    (await screen.findAllByRole('button', { name: new RegExp(`^${query}, `) }))[0],
-  );
+  await selectSearchResult(query);
   await waitForCamera();
 
   const { size } = getTileViewport('diagram');

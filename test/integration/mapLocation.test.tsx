@@ -71,13 +71,21 @@ test('services switched off are explained, with a button to their settings', asy
   expect(locationSource.openedSettings).toEqual(['services']);
 });
 
-test('15 s without a fix shows "Location unavailable", and a retry can succeed', async () => {
+async function requestLocationUntilTimeout() {
   const locationSource = await launchAtHotel('undetermined');
   locationSource.setPosition(null);
-
   await pressButton('Show my location');
   await advanceTime(15_000);
+  return locationSource;
+}
+
+test('15 s without a fix shows "Location unavailable"', async () => {
+  await requestLocationUntilTimeout();
   expect(screen.getByText('Location unavailable')).toBeOnTheScreen();
+});
+
+test('a retry after a timeout can succeed', async () => {
+  const locationSource = await requestLocationUntilTimeout();
 
   locationSource.setPosition(HOTEL);
   await pressButton('Try again');

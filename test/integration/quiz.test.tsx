@@ -138,24 +138,32 @@ describe('stored session', () => {
 });
 
 describe('result', () => {
-  test('reviews the ten answers, and expands the fact of one', async () => {
-    await openQuestion();
+  const FINISHED_SESSION: QuizSession = {
+    ...buildQuizSession(),
+    answers: Array(10).fill(0),
+    score: 3,
+    state: 'finished',
+  };
 
+  test('reviews the ten answers', async () => {
+    await openQuestion();
     await playRound(6);
-    await pressButton(/lined with copper/);
 
     expect(screen.getAllByLabelText(/correct answer$/)).toHaveLength(10);
     expect(screen.getAllByLabelText(/your answer, wrong/)).toHaveLength(4);
+  });
+
+  test('expands the fact of an answer', async () => {
+    await launchWithSession(FINISHED_SESSION);
+    await openQuizPage('Last round: 3 out of 10');
+
+    await pressButton(/lined with copper/);
+
     expect(screen.getByText(getQuestion('copper-station').fact)).toBeOnTheScreen();
   });
 
-  test('reopens from the start screen, and "Back to Map" opens the map', async () => {
-    await launchWithSession({
-      ...buildQuizSession(),
-      answers: Array(10).fill(0),
-      score: 3,
-      state: 'finished',
-    });
+  test('leads to the map through "Back to Map"', async () => {
+    await launchWithSession(FINISHED_SESSION);
 
     await openQuizPage('Last round: 3 out of 10');
     expect(screen.queryByText('Street+Metro')).toBeNull();

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { launchApp, openTab, pressButton, pressElement, restartApp } from '../support/launchApp';
 import { launchStores } from '../support/launchStores';
-import { getPoiPlace, getStationPlace, HOTEL } from '../support/places';
+import { getPoiPlace, HOTEL } from '../support/places';
+import { toPlace } from '../support/routes';
 import { createTestServices } from '../support/testServices';
 
 /** A string endpoint is a station name. */
 async function openResult(origin, destination, { currentTime, ...settings } = {}) {
-  const toPlace = (endpoint) =>
-    typeof endpoint === 'string' ? getStationPlace(endpoint) : endpoint;
   const services = createTestServices({ currentTime });
   const stores = await launchStores(services);
   await stores.settings.getState().updateSettings(settings);

@@ -1,14 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressElement } from '../support/launchApp';
 import { getPlaceSheet, launchMap } from '../support/mapScreen';
+import { selectSearchResult } from '../support/search';
 import { createTestServices } from '../support/testServices';
 
 async function openStation(name: string, currentTime?: string) {
   await launchMap(createTestServices({ isOnline: false, currentTime }));
   await pressButton('Search');
-  await userEvent.paste(await screen.findByRole('searchbox'), name);
-  await pressElement((await screen.findAllByLabelText(new RegExp(`^${name}, `)))[0]);
+  await selectSearchResult(name);
 }
 
 describe('a station sheet', () => {

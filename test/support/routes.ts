@@ -17,7 +17,7 @@ interface TripRestrictions {
   isAccessibleOnly?: boolean;
 }
 
-function toPlace(endpoint: Endpoint): Place {
+export function toPlace(endpoint: Endpoint): Place {
   return typeof endpoint === 'string' ? getStationPlace(endpoint) : endpoint;
 }
 

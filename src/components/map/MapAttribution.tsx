@@ -5,12 +5,13 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { AppText } from '@/components/common/AppText';
 import { useTheme } from '@/contexts/ThemeContext';
+import type { TileSet } from '@/services/tiles/TileServices';
 
 /** The credit grows with the system text size only while it stays on one line. */
 const WINDOW_WIDTH_PER_FONT_SCALE = 305;
 
 interface MapAttributionProps {
-  tileSet: 'street' | 'diagram';
+  tileSet: TileSet;
   /** How far a sheet is raised above its collapsed height. The credit must never be covered. */
   sheetLift: SharedValue<number>;
 }

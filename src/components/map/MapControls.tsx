@@ -7,13 +7,14 @@ import { TileStatusBanner } from '@/components/viewport/TileStatusBanner';
 import { maxFontScales, spacing } from '@/constants/theme';
 
 import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
+import type { TileSet } from '@/services/tiles/TileServices';
 import { MapAttribution } from './MapAttribution';
 import { ModeSwitcher } from './ModeSwitcher';
 import { OfflineIndicator } from './OfflineIndicator';
 import { StatusBarScrim } from './StatusBarScrim';
 
 interface MapControlsProps {
-  tileSet: 'street' | 'diagram';
+  tileSet: TileSet;
   sheetLift: SharedValue<number>;
   /** Stacked at the right edge, above `children`. */
   buttons: ReactNode;

@@ -16,7 +16,6 @@ export const common = {
     meters: '{{value}} m',
     kilometers: '{{value, number}} km',
   },
-  modes: { metro: 'Metro', rer: 'RER', train: 'Train', tram: 'Tram', shuttle: 'Shuttle' },
   lineName: {
     metro: 'Metro {{name}}',
     rer: 'RER {{name}}',

@@ -19,7 +19,6 @@ export const common: Translation<typeof english> = {
     meters: '{{value}}\u00A0m',
     kilometers: '{{value, number}}\u00A0km',
   },
-  modes: { metro: 'Métro', rer: 'RER', train: 'Train', tram: 'Tram', shuttle: 'Navette' },
   lineName: {
     metro: 'Métro {{name}}',
     rer: 'RER {{name}}',

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@/models/geo';
 import type { Place } from '@/models/place';
 import { computeDistanceMeters, PARIS_CENTER } from '@/services/geo/distance';
+import { toPositionPlace } from '@/services/places/positionPlace';
 import { findNearestStation } from '@/services/transit/nearestStation';
 import type { NearbyStation } from '@/services/transit/stationIndex';
 import { toStationPlace } from '@/services/transit/stations';
@@ -76,12 +77,5 @@ export function toOriginPlace(fix: LocationFix, label: string): Place {
   if (nearest.distanceMeters <= AT_STATION_METERS || !isNearNetwork(fix)) {
     return toStationPlace(nearest.station);
   }
-  return {
-    kind: 'position',
-    refId: null,
-    label,
-    addressText: null,
-    lat: position.lat,
-    lon: position.lon,
-  };
+  return toPositionPlace(label, position);
 }

@@ -13,8 +13,6 @@ import {
 import { findBlockingRestrictions, markBlockedVertices } from './restrictions';
 import { EXTENDED_RADIUS_METERS, listAccessStations, USUAL_RADIUS_METERS } from './stationAccess';
 
-export { prepareRouting } from './prepareRouting';
-
 function buildDirectWalk({ origin, destination }: RouteRequest): Itinerary {
   const legs = buildWalkLegs(null, null, computeDistanceMeters(origin, destination));
   return { legs, expectedMinutes: sumLegMinutes(legs) };

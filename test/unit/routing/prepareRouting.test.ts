@@ -1,4 +1,4 @@
-import { prepareRouting } from '@/services/routing/planRoutes';
+import { prepareRouting } from '@/services/routing/prepareRouting';
 
 import { findBestRoute } from '../../support/routes';
 
