@@ -22,3 +22,18 @@ test('a street is found offline when the address service fails', async ({ app, p
 
   await expect(page.getByTestId('place-sheet')).toContainText('Saint-Germain-des-Prés');
 });
+
+test('results that grow and shrink between keystrokes raise no page error', async ({
+  app,
+  page,
+}) => {
+  await app.launchWith({ connection: 'offline' });
+  await app.pressButton('map:search');
+
+  for (const keyDelayMs of [20, 50, 80, 120]) {
+    await page.getByRole('searchbox').clear();
+    await page.getByRole('searchbox').pressSequentially('louvre', { delay: keyDelayMs });
+  }
+
+  await expect(page.getByRole('button', { name: /^Louvre Museum/ })).toBeVisible();
+});

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
 import { ListCell } from '@/components/common/ListCell';
@@ -12,6 +12,10 @@ import type { Place } from '@/models/place';
 import { tokenizeQuery } from '@/services/search/parseQuery';
 import { MatchedText } from './MatchedText';
 import { flattenSections, type SearchListItem, type SearchSection } from './searchSections';
+
+const FIRST_SCREEN_ITEM_COUNT = 14;
+/** Each keystroke renders every mounted row again. */
+const MOUNTED_SCREEN_COUNT = 3;
 
 interface SearchListProps {
   query: string;
@@ -34,7 +38,7 @@ export function SearchList({
 }: SearchListProps): ReactElement {
   const { t } = useTranslation('search');
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<SearchListItem>>(null);
+  const listRef = useRef<FlatList<SearchListItem>>(null);
   const queryTokens = useMemo(() => tokenizeQuery(query), [query]);
   const [expansion, setExpansion] = useState({ query, titles: [] as string[] });
   const expandedTitles = expansion.query === query ? expansion.titles : [];
@@ -78,16 +82,17 @@ export function SearchList({
     }
   }
 
+  // Not FlashList, which throws when a row's layout event arrives after the list has shrunk.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={flattenSections(sections, (title) => !isCollapsible || expandedTitles.includes(title))}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      initialNumToRender={FIRST_SCREEN_ITEM_COUNT}
+      windowSize={MOUNTED_SCREEN_COUNT}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
