@@ -1,6 +1,6 @@
 export const map = {
   search: 'Search',
-  searchPlaceholder: 'Station, place or address',
+  searchPlaceholder: 'Station, place, address',
   settings: 'Settings',
   offline: 'Offline',
   offlineDetail: 'You’re offline. The map, routes and saved places still work.',
