@@ -82,7 +82,7 @@ test.each([
 ])('selecting %s in Search centers %s above the sheet', async (query, expectedName) => {
   await launchDiagram();
 
-  await pressButton(/Station, place or address/);
+  await pressButton('Search');
   await selectSearchResult(query);
   await waitForCamera();
 
